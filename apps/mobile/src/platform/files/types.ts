@@ -1,0 +1,81 @@
+import type { Chunk } from '@tabbed/core';
+
+/** A file or folder that the user picked, or one inside a picked folder. */
+export interface FileRef {
+  /** Opaque, good across restarts, and the same each time the same file is reached. */
+  uri: string;
+  name: string;
+}
+
+export interface FolderEntry extends FileRef {
+  kind: 'file' | 'folder';
+}
+
+/** A file's bytes as they were when it was opened. Reads fail, or give those bytes; never a mixture. */
+export interface FileContents {
+  size: number;
+  /** Equals `Files.hash` of a file with these bytes. */
+  hash(): Promise<string>;
+  read(offset: number, length: number): Promise<Chunk>;
+  close(): Promise<void>;
+}
+
+export type FileErrorCode =
+  /** The file is gone. */
+  | 'missing'
+  /** The grant was revoked or, on the web, needs `reconnect`. */
+  | 'denied'
+  | 'too-large'
+  | 'disk-full'
+  | 'failed';
+
+/** What every method of `Files` rejects with. The message is a sentence for the user that names the cause. */
+export class FileError extends Error {
+  constructor(
+    readonly code: FileErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** The app's own durable folder, which holds the copies and markers of saves in progress. */
+export interface PrivateFolder {
+  /** The address of a private file, for `Files.open`, `hash` and `copy`. */
+  uri(name: string): string;
+  write(name: string, chunks: AsyncIterable<Chunk>): Promise<void>;
+  writeText(name: string, text: string): Promise<void>;
+  readText(name: string): Promise<string>;
+  list(): Promise<string[]>;
+  /** Removing a file that doesn't exist is no error. */
+  remove(name: string): Promise<void>;
+}
+
+/** Real files, in place. No method loops over file contents in JavaScript. */
+export interface Files {
+  /** The size past which `open` refuses a file, before reading it. */
+  readonly maxBytes: number;
+  /** Whether `copy` leaves its target wholly old or wholly new, whatever happens. */
+  readonly atomic: boolean;
+  readonly private: PrivateFolder;
+
+  /** Empty when the user cancels. */
+  pickFiles(): Promise<FileRef[]>;
+  /** Resolves to a file that exists, and may be empty. Null when the user cancels. */
+  pickSaveTarget(suggestedName: string): Promise<FileRef | null>;
+  pickFolder(): Promise<FileRef | null>;
+  /** Asks again for access to a file or folder picked earlier. Call it from a user's gesture. */
+  reconnect(uri: string): Promise<boolean>;
+  /** Gives up the grants of everything picked earlier, except those that `uris` need. */
+  keepOnly(uris: readonly string[]): Promise<void>;
+
+  /** A folder's direct children. Links that could lead out of the folder are left out. */
+  list(folderUri: string): Promise<FolderEntry[]>;
+  open(uri: string): Promise<FileContents>;
+  /** A digest of the file's current bytes. */
+  hash(uri: string): Promise<string>;
+  /** Makes `to` hold exactly the bytes of `from`. A private target is created; a user's file never is. */
+  copy(from: string, to: string): Promise<void>;
+  /** Hands a copy of the file to the share sheet, or downloads it on the web. */
+  share(uri: string, name: string): Promise<void>;
+}

@@ -1,0 +1,45 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/__tests__/**', 'e2e/**'];
+const ui = ['**/screens/**', '**/components/**', '**/navigation/**', '**/hooks/**'];
+const react = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
+
+/** Imports run one way: screens, commands, documents, then editor client and platform, then core. */
+const layer = (files, group) => ({
+  files: [files],
+  ignores: tests,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group, message: 'Imports run one way. See docs/architecture.md.' }] },
+    ],
+  },
+});
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'apps/mobile/{ios,android}/', 'test-results/'] },
+  js.configs.recommended,
+  ...typescript.configs.recommended,
+  { files: ['apps/mobile/**/*.{ts,tsx}'], ignores: tests, ...reactHooks.configs.flat.recommended },
+  {
+    languageOptions: { globals: { ...globals.browser, ...globals.node } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: [...tests, '**/*.{cjs,js}'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  layer('packages/core/**', [...react, '@codemirror/*', '@tabbed/*', '**/apps/**']),
+  layer('packages/editor/src/**', [...react, '@tabbed/mobile', '**/apps/**']),
+  layer('apps/mobile/src/commands/**', ui),
+  layer('apps/mobile/src/documents/**', [...ui, ...react, '**/commands/**']),
+  layer('apps/mobile/src/{editor,platform}/**', [...ui, '**/commands/**', '**/documents/**']),
+];

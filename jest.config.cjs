@@ -1,0 +1,38 @@
+const seed = '<rootDir>/scripts/jest/seed.cjs';
+const esmOnly = ['iconv-lite', 'fuzzysort'];
+const phoneSources = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@expo',
+  'expo',
+  '@rn-primitives',
+  'standard-navigation',
+  ...esmOnly,
+];
+
+/** Runs every `*.phone.test.*` file under one platform's preset. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: 'apps/mobile',
+  testMatch: ['**/__tests__/**/*.phone.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: [`node_modules/(?!${phoneSources.join('|')})`],
+  setupFilesAfterEnv: [seed.replace('<rootDir>', __dirname)],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{apps,packages,scripts,bin}/**/__tests__/**/*.test.{ts,js}'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
+      transform: { '\\.(ts|m?js)$': '<rootDir>/scripts/jest/transform.cjs' },
+      transformIgnorePatterns: [`node_modules/(?!${esmOnly.join('|')})`],
+      setupFilesAfterEnv: [seed],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,3 @@
+export * from './chunk';
+export * from './editorColors';
+export * from './languages';

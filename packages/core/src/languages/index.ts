@@ -1,0 +1,4 @@
+export * from './detect';
+export * from './table';
+export * from './types';
+export * from './userGrammar';

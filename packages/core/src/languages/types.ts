@@ -1,0 +1,45 @@
+import type { UserGrammar } from './userGrammar';
+
+export type GrammarId =
+  | 'javascript'
+  | 'typescript'
+  | 'jsx'
+  | 'tsx'
+  | 'python'
+  | 'c'
+  | 'cpp'
+  | 'java'
+  | 'go'
+  | 'rust'
+  | 'php'
+  | 'sql'
+  | 'html'
+  | 'css'
+  | 'json'
+  | 'xml'
+  | 'yaml'
+  | 'markdown'
+  | 'shell'
+  | 'ini'
+  | 'rc';
+
+export type FormatterId = Exclude<GrammarId, 'rust' | 'shell' | 'ini' | 'rc'>;
+
+/** One row of the language table. Every code behaviour of a document derives from its row. */
+export interface Language {
+  id: string;
+  name: string;
+  /** Lower case, without the dot. */
+  extensions: readonly string[];
+  /** Well-known whole file names, in lower case. */
+  fileNames: readonly string[];
+  /** Program names that a shebang line may give, without a version. */
+  interpreters: readonly string[];
+  lineComment: string | null;
+  blockComment: readonly [open: string, close: string] | null;
+  /** Null means no code behaviour at all: no colours, pairing, indentation or suggestions. */
+  grammar: GrammarId | UserGrammar | null;
+  formatter: FormatterId | null;
+  /** Prose wraps at the window's edge by default. */
+  prose: boolean;
+}

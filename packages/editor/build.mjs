@@ -1,0 +1,60 @@
+// Builds the editor page and its workers into dist/, as assets for the app.
+import { createHash } from 'node:crypto';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const root = fileURLToPath(new URL('.', import.meta.url));
+const dist = join(root, 'dist');
+
+async function bundle(entry) {
+  const { outputFiles } = await build({
+    entryPoints: [join(root, 'src', entry)],
+    bundle: true,
+    minify: true,
+    write: false,
+    format: 'iife',
+    target: ['safari16.4', 'chrome100'],
+    loader: { '.wasm': 'binary' },
+    legalComments: 'none',
+  });
+  return outputFiles[0].text;
+}
+
+async function buildPage() {
+  // `<!--` followed by `<script` would make the HTML parser read past the script's end.
+  const script = (await bundle('main.ts')).replaceAll('<!--', '\\x3C!--');
+  const font = await readFile(
+    createRequire(import.meta.url).resolve(
+      '@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf',
+    ),
+  );
+  const parts = {
+    hash: createHash('sha256').update(script).digest('base64'),
+    font: font.toString('base64'),
+    script,
+  };
+  const template = await readFile(join(root, 'src/page.html'), 'utf8');
+  await writeFile(
+    join(dist, 'page.html'),
+    template.replace(/__(hash|font|script)__/g, (_, name) => parts[name]),
+  );
+}
+
+async function buildWorker(entry) {
+  const name = basename(entry, '.worker.ts');
+  await writeFile(join(dist, `${name}.txt`), await bundle(entry));
+  return `  ${JSON.stringify(name)}: require('./${name}.txt'),\n`;
+}
+
+await rm(dist, { recursive: true, force: true });
+await mkdir(dist);
+const sources = await readdir(join(root, 'src'), { recursive: true });
+const workers = await Promise.all(sources.filter((file) => file.endsWith('.worker.ts')).map(buildWorker));
+await buildPage();
+await writeFile(
+  join(dist, 'assets.js'),
+  `exports.page = require('./page.html');\nexports.workers = {\n${workers.join('')}};\n`,
+);

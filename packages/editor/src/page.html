@@ -1,0 +1,29 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'none'; script-src 'sha256-__hash__' 'wasm-unsafe-eval' blob:; worker-src blob:; style-src 'unsafe-inline'; font-src data:; img-src data:"
+    />
+    <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1" />
+    <title>Editor</title>
+    <style>
+      @font-face {
+        font-family: 'JetBrains Mono';
+        src: url(data:font/ttf;base64,__font__);
+      }
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        -webkit-text-size-adjust: none;
+      }
+    </style>
+  </head>
+  <body>
+    <!-- prettier-ignore -->
+    <script>__script__</script>
+  </body>
+</html>
