@@ -14,7 +14,7 @@ export interface FolderEntry extends FileRef {
 /** A file's bytes as they were when it was opened. Reads fail, or give those bytes; never a mixture. */
 export interface FileContents {
   size: number;
-  /** Equals `Files.hash` of a file with these bytes. */
+  /** Equals `Files.hash` of a file with these bytes. Computed when called, which must be before `close`. */
   hash(): Promise<string>;
   read(offset: number, length: number): Promise<Chunk>;
   close(): Promise<void>;
@@ -39,7 +39,10 @@ export class FileError extends Error {
   }
 }
 
-/** The app's own durable folder, which holds the copies and markers of saves in progress. */
+/**
+ * The app's own durable folder, which holds the copies and markers of saves in progress. A write that fails or
+ * is killed can leave an empty or partial file.
+ */
 export interface PrivateFolder {
   /** The address of a private file, for `Files.open`, `hash` and `copy`. */
   uri(name: string): string;
@@ -61,12 +64,22 @@ export interface Files {
 
   /** Empty when the user cancels. */
   pickFiles(): Promise<FileRef[]>;
-  /** Resolves to a file that exists, and may be empty. Null when the user cancels. */
+  /**
+   * Resolves to a file that exists, and may be empty. Null when the user cancels.
+   *
+   * When the user picks an existing file and confirms Replace, its old bytes are gone before this resolves:
+   * Chromium truncates it and iOS puts an empty file in its place. That holds for a file that is open in a tab,
+   * too, and cancelling a later step can't undo it. So check what can be checked before calling this.
+   */
   pickSaveTarget(suggestedName: string): Promise<FileRef | null>;
   pickFolder(): Promise<FileRef | null>;
-  /** Asks again for access to a file or folder picked earlier. Call it from a user's gesture. */
+  /**
+   * Asks again for access to a file or folder picked earlier. Call it from a user's gesture. It asks nothing
+   * when access is held. Chromium opens files for reading only and prompts for writing at most 5 s after a
+   * gesture: `copy` asks by itself, but a save that may take longer to get there should call this first.
+   */
   reconnect(uri: string): Promise<boolean>;
-  /** Gives up the grants of everything picked earlier, except those that `uris` need. */
+  /** Gives up the grants of everything picked earlier, except those that `uris` need. Call it at launch. */
   keepOnly(uris: readonly string[]): Promise<void>;
 
   /** A folder's direct children. Links that could lead out of the folder are left out. */

@@ -1,0 +1,9 @@
+import type { Files } from './types';
+import { createWebFiles } from './web/webFiles';
+
+const webFiles = createWebFiles();
+
+export const files: Files = webFiles;
+
+/** Gives a handle from `launchQueue` the same standing as a picked file. */
+export const adoptFileHandle = webFiles.adopt;

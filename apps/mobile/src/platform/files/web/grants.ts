@@ -1,0 +1,95 @@
+import { createStore, delMany, entries, set } from 'idb-keyval';
+
+import { isFolder, isReadable } from './fileSystemAccess';
+
+/** A handle on the way to a uri, and the names that lead from the handle to it. */
+export interface Route {
+  handle: FileSystemHandle;
+  path: string[];
+}
+
+export const childUri = (folderUri: string, name: string) => `${folderUri}/${encodeURIComponent(name)}`;
+
+export const nameOf = (uri: string) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+
+const isWithin = (uri: string, folderUri: string) => uri === folderUri || uri.startsWith(`${folderUri}/`);
+
+/**
+ * The handles that the user picked, by uri, kept in IndexedDB.
+ *
+ * The browser hides paths, so something first picked on its own is `picked:<id>/<name>`, and whatever is first
+ * reached through a folder extends that folder's uri. A file keeps its first uri however it is reached later.
+ */
+export class Grants {
+  private constructor(
+    private readonly store: ReturnType<typeof createStore>,
+    private readonly handles: Map<string, FileSystemHandle>,
+  ) {}
+
+  static async load(): Promise<Grants> {
+    const store = createStore('tabbed-grants-v1', 'handles');
+    return new Grants(store, new Map(await entries<string, FileSystemHandle>(store)));
+  }
+
+  /** Stores a picked handle and gives its uri. */
+  async add(handle: FileSystemHandle): Promise<string> {
+    const uri =
+      (await this.uriOfSame(handle)) ??
+      (await this.uriInFolder(handle)) ??
+      childUri(`picked:${crypto.randomUUID()}`, handle.name);
+    await this.put(uri, handle);
+    return uri;
+  }
+
+  /** The uri of a folder's child. Nothing is stored, unless the child renews an earlier pick's lapsed access. */
+  async uriOfChild(folderUri: string, child: FileSystemHandle): Promise<string> {
+    const uri = await this.uriOfSame(child);
+    if (!uri) return childUri(folderUri, child.name);
+    const earlier = this.handles.get(uri);
+    if (earlier && !(await isReadable(earlier))) await this.put(uri, child);
+    return uri;
+  }
+
+  /** The nearest route to `uri` that is readable now, else the nearest of all. Undefined when there is no grant. */
+  async route(uri: string): Promise<Route | undefined> {
+    const parts = uri.split('/');
+    let lapsed: Route | undefined;
+    for (let end = parts.length; end > 0; end--) {
+      const handle = this.handles.get(parts.slice(0, end).join('/'));
+      if (!handle) continue;
+      const route = { handle, path: parts.slice(end).map(decodeURIComponent) };
+      if (await isReadable(handle)) return route;
+      lapsed ??= route;
+    }
+    return lapsed;
+  }
+
+  async keepOnly(uris: readonly string[]): Promise<void> {
+    const unused = [...this.handles.keys()].filter((granted) => !uris.some((uri) => isWithin(uri, granted)));
+    await delMany(unused, this.store);
+    for (const uri of unused) this.handles.delete(uri);
+  }
+
+  private async put(uri: string, handle: FileSystemHandle) {
+    await set(uri, handle, this.store);
+    this.handles.set(uri, handle);
+  }
+
+  private async uriOfSame(handle: FileSystemHandle) {
+    const { name } = handle;
+    for (const [uri, known] of this.handles) {
+      if (nameOf(uri) === name && (await known.isSameEntry(handle))) return uri;
+    }
+    return undefined;
+  }
+
+  /** Goes by the nearest granted folder, as listings do. */
+  private async uriInFolder(handle: FileSystemHandle) {
+    let nearest: { uri: string; path: string[] } | undefined;
+    for (const [uri, known] of this.handles) {
+      const path = isFolder(known) ? await known.resolve(handle) : null;
+      if (path && (!nearest || path.length < nearest.path.length)) nearest = { uri, path };
+    }
+    return nearest?.path.reduce(childUri, nearest.uri);
+  }
+}

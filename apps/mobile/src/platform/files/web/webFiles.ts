@@ -1,0 +1,198 @@
+import { accessDenied, diskFull, failure, missingFile, tooLarge, WORKING_COPY } from '../errors';
+import { FileError, type FileRef, type Files, type FolderEntry, type PrivateFolder } from '../types';
+import { download, hashBlob, replaceContents } from './blobs';
+import { askToWrite, errorName, isFolder, isReadable } from './fileSystemAccess';
+import { childUri, Grants, nameOf } from './grants';
+
+const MAX_BYTES = 256 * 1024 * 1024;
+const PRIVATE_URI = 'private:';
+
+export interface WebFiles extends Files {
+  /** Takes a handle that came from elsewhere than a picker, such as `launchQueue`. */
+  adopt(handle: FileSystemHandle): Promise<FileRef>;
+}
+
+const isPrivate = (uri: string) => uri.startsWith(`${PRIVATE_URI}/`);
+const labelOf = (uri: string) => (isPrivate(uri) ? WORKING_COPY : nameOf(uri));
+
+/** Runs `action`, turning the browser's failures into a `FileError` about the thing called `label`. */
+async function explained<T>(label: string, action: () => Promise<T>): Promise<T> {
+  try {
+    return await action();
+  } catch (error) {
+    if (error instanceof FileError) throw error;
+    switch (errorName(error)) {
+      case 'NotFoundError':
+      case 'TypeMismatchError':
+        throw missingFile(label);
+      case 'NotAllowedError':
+        throw accessDenied(label);
+      case 'QuotaExceededError':
+        throw diskFull(label);
+      case 'NotReadableError':
+        throw failure(label, 'it changed while it was being read, or can no longer be read.');
+      case 'NoModificationAllowedError':
+        throw failure(label, 'it or its folder is read-only, or another program has locked it.');
+      default:
+        throw failure(label, error);
+    }
+  }
+}
+
+/** Null when the user cancels. */
+async function pick<T>(show: () => Promise<T>): Promise<T | null> {
+  if (!window.showOpenFilePicker) {
+    throw new FileError(
+      'failed',
+      'This browser cannot edit files in place. Use one with the File System Access API, such as Chrome or Edge.',
+    );
+  }
+  try {
+    return await show();
+  } catch (error) {
+    if (errorName(error) === 'AbortError') return null;
+    throw failure('the file browser', error);
+  }
+}
+
+/** A folder of its own, since SQLite shares the origin's private file system. */
+async function privateDirectory() {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle('tabbed-private', { create: true });
+}
+
+async function privateFile(name: string, create: boolean) {
+  return (await privateDirectory()).getFileHandle(name, { create });
+}
+
+const writePrivate = (name: string, parts: Parameters<typeof replaceContents>[1]) =>
+  explained(WORKING_COPY, async () => replaceContents(await privateFile(name, true), parts));
+
+const privateFolder: PrivateFolder = {
+  uri: (name) => childUri(PRIVATE_URI, name),
+  write: writePrivate,
+  writeText: (name, text) => writePrivate(name, [new Blob([text])]),
+  readText: (name) =>
+    explained(WORKING_COPY, async () => (await (await privateFile(name, false)).getFile()).text()),
+  list: () =>
+    explained(WORKING_COPY, async () => {
+      const names: string[] = [];
+      for await (const name of (await privateDirectory()).keys()) names.push(name);
+      // Chromium's swap file outlives a kill in the middle of a write.
+      return names.filter((name) => !name.endsWith('.crswap'));
+    }),
+  remove: (name) =>
+    explained(WORKING_COPY, async () => {
+      try {
+        await (await privateDirectory()).removeEntry(name);
+      } catch (error) {
+        if (errorName(error) !== 'NotFoundError') throw error;
+      }
+    }),
+};
+
+/** Files in place through the File System Access API. */
+export function createWebFiles(): WebFiles {
+  let loading: Promise<Grants> | undefined;
+  const grants = () => (loading ??= Grants.load());
+
+  async function handleAt(uri: string, kind: FileSystemHandleKind): Promise<FileSystemHandle> {
+    const route = await (await grants()).route(uri);
+    if (!route || !(await isReadable(route.handle))) throw accessDenied(nameOf(uri));
+    let { handle } = route;
+    for (const [index, name] of route.path.entries()) {
+      if (!isFolder(handle)) throw missingFile(nameOf(uri));
+      const wantsFile = kind === 'file' && index === route.path.length - 1;
+      handle = await (wantsFile ? handle.getFileHandle(name) : handle.getDirectoryHandle(name));
+    }
+    if (handle.kind !== kind) throw missingFile(nameOf(uri));
+    return handle;
+  }
+
+  const fileAt = async (uri: string) =>
+    isPrivate(uri)
+      ? privateFile(nameOf(uri), false)
+      : ((await handleAt(uri, 'file')) as FileSystemFileHandle);
+
+  /** Chromium fails any read of a `File` whose modification time has changed since it was made. */
+  const snapshot = (uri: string) => explained(labelOf(uri), async () => (await fileAt(uri)).getFile());
+
+  const adopt = (handle: FileSystemHandle) =>
+    explained(handle.name, async () => ({ uri: await (await grants()).add(handle), name: handle.name }));
+
+  return {
+    maxBytes: MAX_BYTES,
+    atomic: true,
+    private: privateFolder,
+    adopt,
+
+    async pickFiles() {
+      const picked: FileRef[] = [];
+      for (const handle of (await pick(() => window.showOpenFilePicker({ multiple: true }))) ?? []) {
+        picked.push(await adopt(handle));
+      }
+      return picked;
+    },
+
+    async pickSaveTarget(suggestedName) {
+      const handle = await pick(() => window.showSaveFilePicker({ suggestedName }));
+      return handle && adopt(handle);
+    },
+
+    async pickFolder() {
+      const handle = await pick(() => window.showDirectoryPicker({ mode: 'readwrite' }));
+      return handle && adopt(handle);
+    },
+
+    reconnect: (uri) =>
+      explained(nameOf(uri), async () => {
+        const route = await (await grants()).route(uri);
+        return route ? askToWrite(route.handle) : false;
+      }),
+
+    keepOnly: (uris) => explained('the list of picked files', async () => (await grants()).keepOnly(uris)),
+
+    list: (folderUri) =>
+      explained(nameOf(folderUri), async () => {
+        const folder = (await handleAt(folderUri, 'directory')) as FileSystemDirectoryHandle;
+        const known = await grants();
+        const children: FolderEntry[] = [];
+        // Chromium leaves symbolic links out of a listing.
+        for await (const [name, child] of folder.entries()) {
+          const uri = await known.uriOfChild(folderUri, child);
+          children.push({ uri, name, kind: isFolder(child) ? 'folder' : 'file' });
+        }
+        return children;
+      }),
+
+    async open(uri) {
+      const file = await snapshot(uri);
+      const label = labelOf(uri);
+      if (file.size > MAX_BYTES) throw tooLarge(label, MAX_BYTES);
+      return {
+        size: file.size,
+        hash: () => explained(label, () => hashBlob(file)),
+        read: (offset, length) => explained(label, () => file.slice(offset, offset + length).arrayBuffer()),
+        close: async () => {},
+      };
+    },
+
+    hash: (uri) => explained(labelOf(uri), async () => hashBlob(await snapshot(uri))),
+
+    async copy(from, to) {
+      const source = await snapshot(from);
+      if (isPrivate(to)) return writePrivate(nameOf(to), [source]);
+      await explained(nameOf(to), async () => {
+        const target = await fileAt(to);
+        if (!(await askToWrite(target))) {
+          throw new FileError('denied', `The browser has not allowed Tabbed to change ${target.name}.`);
+        }
+        // Fails if the file is gone, where `createWritable` would bring it back.
+        await target.getFile();
+        await replaceContents(target, [source]);
+      });
+    },
+
+    share: async (uri, name) => download(await snapshot(uri), name),
+  };
+}
