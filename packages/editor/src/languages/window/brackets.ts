@@ -1,0 +1,32 @@
+import { bracketMatching, type MatchResult } from '@codemirror/language';
+import type { EditorState } from '@codemirror/state';
+import { Decoration } from '@codemirror/view';
+import { findEnd } from './folds';
+import { enclosing } from './outline';
+import { outlineField } from './syntax';
+
+/** A closer further off than this is not on the screen, so it is not looked for. */
+const MAX_DISTANCE = 50_000;
+
+const matching = Decoration.mark({ class: 'cm-matchingBracket' });
+const stray = Decoration.mark({ class: 'cm-nonmatchingBracket' });
+
+/** The tree ends with the chunk, and what it holds past there are stand-ins for the real closers. */
+function realEnd(state: EditorState, { start, end }: MatchResult) {
+  const outline = state.field(outlineField);
+  const chunk = outline.chunkAt(state.selection.main.from);
+  if (!end || end.from < chunk.to) return end;
+  const region = [...enclosing(chunk.last)].find(({ opener, body }) => opener < start.to && start.to <= body);
+  const at = region && findEnd(outline, region, chunk.to, chunk.to + MAX_DISTANCE);
+  if (!region || at === undefined || at === state.doc.length) return undefined;
+  // Of a closing tag, only the name is marked.
+  const from = at + Math.max(0, region.closer.indexOf(state.doc.sliceString(start.from, start.to)));
+  return { from, to: Math.min(from + end.to - end.from, state.doc.length) };
+}
+
+export const brackets = bracketMatching({
+  renderMatch(match, state) {
+    const mark = match.matched ? matching : stray;
+    return [match.start, realEnd(state, match)].flatMap((at) => (at ? mark.range(at.from, at.to) : []));
+  },
+});

@@ -1,0 +1,129 @@
+import { Prec, RangeSetBuilder, type EditorState } from '@codemirror/state';
+import {
+  Decoration,
+  ViewPlugin,
+  type DecorationSet,
+  type EditorView,
+  type ViewUpdate,
+} from '@codemirror/view';
+import { NodeProp, type Tree } from '@lezer/common';
+import { highlightTree, type Tag } from '@lezer/highlight';
+import { highlighters } from '../theme';
+import type { Grammar } from './lexicon';
+import { mendProp } from './mend';
+import type { Chunk } from './outline';
+import { piecesOf } from './pieces';
+import { perObject, Recent } from './recent';
+import { grammarFacet, outlineField, parseChunk } from './syntax';
+
+type Range = { from: number; to: number };
+type Read = (from: number, to: number) => string;
+
+interface Span extends Range {
+  classes: string;
+}
+
+const NODE_START = 200;
+
+const classesOf = perObject((tag: Tag) =>
+  highlighters.flatMap((highlighter) => highlighter.style([tag]) ?? []).join(' '),
+);
+
+/** The classes of each character in a range of a tree. */
+export function paintTree(tree: Tree, read: Read, { from, to }: Range): string[] {
+  const painted = new Array<string>(to - from).fill('');
+  const fill = (start: number, end: number, classes: string) =>
+    painted.fill(classes, Math.max(0, start - from), Math.max(0, end - from));
+  highlightTree(tree, highlighters, fill, from, to);
+
+  const mendTree = (inner: Tree, offset: number) =>
+    inner.iterate({
+      from: from - offset,
+      to: to - offset,
+      enter(node) {
+        const mend = node.type.prop(mendProp);
+        if (mend) {
+          // A node may come from a header far away. Its start, which tells its kind, is put before the rest.
+          const start = node.from + offset;
+          const skipped = Math.max(0, from - start - 2 * NODE_START);
+          const end = Math.min(node.to + offset, to);
+          const text = skipped
+            ? read(start, start + NODE_START) + read(from - NODE_START, end)
+            : read(start, end);
+          mend(text, (a, b, tag) => fill(start + skipped + a, start + skipped + b, classesOf(tag)), node);
+        }
+        const mounted = node.tree?.prop(NodeProp.mounted);
+        if (mounted?.overlay) mendTree(mounted.tree, offset + node.from + mounted.overlay[0]!.from);
+      },
+    });
+  mendTree(tree, 0);
+  return painted;
+}
+
+/** Keyed by the text that was parsed, so an edit elsewhere in the document costs a chunk nothing. */
+const paintedChunks = perObject((_: Grammar) => new Recent<string, Span[]>(100));
+
+/** A chunk's spans, with positions that count from its start. */
+function spansOf(state: EditorState, chunk: Chunk): Span[] {
+  const grammar = state.facet(grammarFacet);
+  const pieces = piecesOf(state.doc, chunk);
+  const place = [chunk.from - pieces.at(-1)!.from, chunk.to - chunk.from];
+  const key = [grammar.revision?.count, ...place, ...pieces.map(({ text }) => text)].join('\0');
+  return paintedChunks(grammar).get(key, () => {
+    const spans: Span[] = [];
+    const read: Read = (from, to) => state.doc.sliceString(from, to);
+    paintTree(parseChunk(state, chunk).tree, read, chunk).forEach((classes, pos) => {
+      const last = spans.at(-1);
+      if (last?.to === pos && last.classes === classes) last.to++;
+      else if (classes) spans.push({ from: pos, to: pos + 1, classes });
+    });
+    return spans;
+  });
+}
+
+/** Reports the coloured spans of a range in order. */
+export function eachSpan(
+  state: EditorState,
+  { from, to }: Range,
+  report: (from: number, to: number, classes: string) => void,
+): void {
+  for (const chunk of state.field(outlineField).chunksBetween(from, to)) {
+    for (const span of spansOf(state, chunk)) {
+      const [start, end] = [Math.max(from, chunk.from + span.from), Math.min(to, chunk.from + span.to)];
+      if (start < end) report(start, end, span.classes);
+    }
+  }
+}
+
+const marks = new Map<string, Decoration>();
+
+function decorate({ state, visibleRanges }: EditorView): DecorationSet {
+  const builder = new RangeSetBuilder<Decoration>();
+  for (const range of visibleRanges) {
+    eachSpan(state, range, (from, to, classes) => {
+      if (!marks.has(classes)) marks.set(classes, Decoration.mark({ class: classes }));
+      builder.add(from, to, marks.get(classes)!);
+    });
+  }
+  return builder.finish();
+}
+
+/** Colours what a view shows, in the same update that shows it. */
+export function visibleColors({ revision }: Grammar) {
+  const plugin = ViewPlugin.define(
+    (view) => {
+      let revised = revision?.count;
+      return {
+        decorations: decorate(view),
+        update({ docChanged, viewportChanged }: ViewUpdate) {
+          if (!docChanged && !viewportChanged && revised === revision?.count) return;
+          revised = revision?.count;
+          this.decorations = decorate(view);
+        },
+        destroy: revision?.subscribe(() => view.update([view.state.update()])),
+      };
+    },
+    { decorations: ({ decorations }) => decorations },
+  );
+  return Prec.high(plugin);
+}

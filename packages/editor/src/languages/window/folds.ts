@@ -1,0 +1,121 @@
+import type { EditorState, Line, Text } from '@codemirror/state';
+import type { Region } from './lexicon';
+import { enclosing, type Chunk, type Outline } from './outline';
+import { perObject, Recent } from './recent';
+import { outlineField } from './syntax';
+
+export interface Fold {
+  from: number;
+  to: number;
+}
+
+/** A region and where its body ends. That is unknown if it is still open at the end of its chunk. */
+interface Extent {
+  region: Region;
+  end?: number;
+}
+
+const BLANK = /^\s*$/;
+
+const chunkExtents = perObject((_: Outline) => new Recent<number, Extent[]>(16));
+
+/** The foldable regions that close in a chunk or are open at its end, the latest opened first. */
+function extentsOf(outline: Outline, chunk: Chunk): Extent[] {
+  return chunkExtents(outline).get(chunk.index, () => {
+    const extents: Extent[] = [];
+    outline.rescan(chunk, (region, end) => extents.push({ region, end }));
+    const end = chunk.to === outline.doc.length ? chunk.to : undefined;
+    for (const region of enclosing(chunk.last)) extents.push({ region, end });
+    return extents
+      .filter(({ region }) => region.mode.options.fold)
+      .sort(({ region: a }, { region: b }) => b.body - a.body || b.depth - a.depth);
+  });
+}
+
+/** Where a region that is open at the start of the chunk at `from` ends, if that is before `limit`. */
+export function findEnd(
+  outline: Outline,
+  region: Region,
+  from: number,
+  limit = Infinity,
+): number | undefined {
+  const isSame = ({ depth, opener }: Region) => depth === region.depth && opener === region.opener;
+  for (const chunk of outline.chunksBetween(from, limit)) {
+    if (chunk.to < outline.doc.length && [...enclosing(chunk.last)].some(isSame)) continue;
+    return extentsOf(outline, chunk).find((extent) => isSame(extent.region))?.end;
+  }
+}
+
+/** Where a region's fold would start. */
+function foldStart(doc: Text, { mode, opener, body }: Region): number {
+  return mode.options.fold === 'inside' ? body : doc.lineAt(opener).to;
+}
+
+/** A fold is worth having only if it hides a whole line. */
+function foldOf(doc: Text, region: Region, end: number): Fold | null {
+  const { fold, spacer = BLANK } = region.mode.options;
+  const from = foldStart(doc, region);
+  const first = doc.lineAt(from);
+  if (end <= first.to) return null;
+  let last = doc.lineAt(end);
+  if (fold === 'inside') return last.number > first.number + 1 ? { from, to: end } : null;
+  while (last.number > first.number && spacer.test(last.text.slice(0, end - last.from))) {
+    last = doc.line(last.number - 1);
+  }
+  return last.number > first.number ? { from, to: Math.min(end, last.to) } : null;
+}
+
+/** The regions whose fold would start on a line, innermost first, and the end of the chunk that they are in. */
+function* startingOn(outline: Outline, line: Pick<Line, 'from' | 'to'>): Generator<[Extent, number]> {
+  if (line.to === outline.doc.length) return;
+  const chunk = outline.chunkAt(line.to);
+  for (const extent of extentsOf(outline, chunk)) {
+    const { mode, opener, body } = extent.region;
+    const pos = mode.options.fold === 'inside' ? body : opener;
+    if (pos >= line.from && pos <= line.to) yield [extent, chunk.to];
+  }
+}
+
+/** Whether a line starts a fold. Unlike `foldAt`, it never scans ahead for the fold's end. */
+export function startsFold(state: EditorState, line: Pick<Line, 'from' | 'to'>): boolean {
+  const outline = state.field(outlineField);
+  for (const [{ region, end }, next] of startingOn(outline, line)) {
+    const near = end ?? findEnd(outline, region, next, next + 1);
+    if (near === undefined || foldOf(state.doc, region, near)) return true;
+  }
+  return false;
+}
+
+/** The innermost fold that starts on a line. */
+export function foldAt(state: EditorState, line: Pick<Line, 'from' | 'to'>): Fold | null {
+  const outline = state.field(outlineField);
+  for (const [{ region, end }, next] of startingOn(outline, line)) {
+    const fold = foldOf(state.doc, region, end ?? findEnd(outline, region, next)!);
+    if (fold) return fold;
+  }
+  return null;
+}
+
+/** The innermost fold that would hide a position. */
+export function foldAround(state: EditorState, pos: number): Fold | null {
+  const outline = state.field(outlineField);
+  const chunk = outline.chunkAt(pos);
+  for (const { region, end } of extentsOf(outline, chunk)) {
+    if (foldStart(state.doc, region) > pos) continue;
+    const fold = foldOf(state.doc, region, end ?? findEnd(outline, region, chunk.to)!);
+    if (fold && fold.to >= pos) return fold;
+  }
+  return null;
+}
+
+/** The folds that no other fold hides. */
+export function outermostFolds(state: EditorState): Fold[] {
+  const folds: Fold[] = [];
+  for (let line = state.doc.line(1); line.to < state.doc.length;) {
+    const fold = foldAt(state, { from: Math.max(line.from, folds.at(-1)?.to ?? 0), to: line.to });
+    if (fold) folds.push(fold);
+    line = state.doc.lineAt(fold && fold.to > line.to ? fold.to : line.to + 1);
+    if (fold?.to === line.to && line.to < state.doc.length) line = state.doc.lineAt(line.to + 1);
+  }
+  return folds;
+}

@@ -1,0 +1,23 @@
+/** Remembers the values of the most recently used keys. */
+export class Recent<Key, Value> {
+  private readonly values = new Map<Key, Value>();
+
+  constructor(private readonly size: number) {}
+
+  get(key: Key, compute: () => Value): Value {
+    const value = this.values.get(key) ?? compute();
+    this.values.delete(key);
+    this.values.set(key, value);
+    if (this.values.size > this.size) this.values.delete(this.values.keys().next().value!);
+    return value;
+  }
+}
+
+/** Makes a function of an object, whose result lasts as long as the object. */
+export function perObject<Key extends object, Value>(create: (key: Key) => Value): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, create(key));
+    return values.get(key)!;
+  };
+}

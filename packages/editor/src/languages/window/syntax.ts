@@ -1,0 +1,75 @@
+import { Language, language } from '@codemirror/language';
+import { Facet, Prec, StateField, type EditorState, type Extension } from '@codemirror/state';
+import { logException } from '@codemirror/view';
+import { NodeType, Parser, Tree } from '@lezer/common';
+import type { Grammar } from './lexicon';
+import { Outline, type Chunk } from './outline';
+import { finishedParse, parsePieces } from './parsers';
+import { piecesOf } from './pieces';
+import { perObject, Recent } from './recent';
+
+export const grammarFacet = Facet.define<Grammar, Grammar>({ combine: ([grammar]) => grammar! });
+
+export const outlineField: StateField<Outline> = StateField.define({
+  create: (state) => Outline.of(state.doc, state.facet(grammarFacet).lexicon),
+  update(outline, tr) {
+    const grammar = tr.state.facet(grammarFacet);
+    if (grammar !== tr.startState.facet(grammarFacet)) return Outline.of(tr.newDoc, grammar.lexicon);
+    return tr.docChanged ? outline.edit(tr.changes, tr.newDoc) : outline;
+  },
+});
+
+/** A language whose parse of any text is one finished tree. */
+class ParsedChunk extends Language {
+  constructor(
+    { data, name }: Language,
+    readonly tree: Tree,
+  ) {
+    super(data, new FixedParser(tree), [], name);
+  }
+}
+
+class FixedParser extends Parser {
+  constructor(private readonly tree: Tree) {
+    super();
+  }
+
+  createParse() {
+    return finishedParse(this.tree);
+  }
+}
+
+const parsedChunks = perObject((_: Outline) => new Recent<string, ParsedChunk>(8));
+
+/** A chunk's tree has document positions, and holds the enclosing nodes as far as their headers go. */
+export function parseChunk(state: EditorState, chunk: Chunk): ParsedChunk {
+  const { language: base, revision } = state.facet(grammarFacet);
+  return parsedChunks(state.field(outlineField)).get(`${chunk.index} ${revision?.count}`, () => {
+    let tree = new Tree(NodeType.none, [], [], 0);
+    try {
+      tree = parsePieces(base.parser, piecesOf(state.doc, chunk));
+    } catch (error) {
+      logException(state, error, 'Grammar');
+    }
+    // A tree shorter than the document would make CodeMirror go on parsing when idle.
+    const length = Math.max(tree.length, state.doc.length);
+    return new ParsedChunk(base, new Tree(tree.type, tree.children, tree.positions, length, tree.propValues));
+  });
+}
+
+/**
+ * Makes `syntaxTree(state)` the tree of the chunk where the main selection starts. That is all that
+ * CodeMirror's indentation, bracket, tag and comment commands look at, so they work unchanged anywhere.
+ */
+export function syntaxAtSelection(grammar: Grammar): Extension {
+  return [
+    grammarFacet.of(grammar),
+    outlineField,
+    Prec.high(
+      language.compute([outlineField, 'selection'], (state) =>
+        parseChunk(state, state.field(outlineField).chunkAt(state.selection.main.from)),
+      ),
+    ),
+    grammar.language,
+  ];
+}
