@@ -1,5 +1,6 @@
 import { createStore, delMany, entries, set } from 'idb-keyval';
 
+import { childUri, nameOf } from '../uris';
 import { isFolder, isReadable } from './fileSystemAccess';
 
 /** A handle on the way to a uri, and the names that lead from the handle to it. */
@@ -7,10 +8,6 @@ export interface Route {
   handle: FileSystemHandle;
   path: string[];
 }
-
-export const childUri = (folderUri: string, name: string) => `${folderUri}/${encodeURIComponent(name)}`;
-
-export const nameOf = (uri: string) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
 
 const isWithin = (uri: string, folderUri: string) => uri === folderUri || uri.startsWith(`${folderUri}/`);
 

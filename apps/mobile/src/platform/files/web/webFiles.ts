@@ -1,18 +1,17 @@
-import { accessDenied, diskFull, failure, missingFile, tooLarge, WORKING_COPY } from '../errors';
+import { accessDenied, diskFull, failure, missingFile, tooLarge } from '../errors';
 import { FileError, type FileRef, type Files, type FolderEntry, type PrivateFolder } from '../types';
+import { isPrivate, nameOf, privateUri, WORKING_COPY } from '../uris';
 import { download, hashBlob, replaceContents } from './blobs';
 import { askToWrite, errorName, isFolder, isReadable } from './fileSystemAccess';
-import { childUri, Grants, nameOf } from './grants';
+import { Grants } from './grants';
 
 const MAX_BYTES = 256 * 1024 * 1024;
-const PRIVATE_URI = 'private:';
 
 export interface WebFiles extends Files {
   /** Takes a handle that came from elsewhere than a picker, such as `launchQueue`. */
   adopt(handle: FileSystemHandle): Promise<FileRef>;
 }
 
-const isPrivate = (uri: string) => uri.startsWith(`${PRIVATE_URI}/`);
 const labelOf = (uri: string) => (isPrivate(uri) ? WORKING_COPY : nameOf(uri));
 
 /** Runs `action`, turning the browser's failures into a `FileError` about the thing called `label`. */
@@ -69,7 +68,7 @@ const writePrivate = (name: string, parts: Parameters<typeof replaceContents>[1]
   explained(WORKING_COPY, async () => replaceContents(await privateFile(name, true), parts));
 
 const privateFolder: PrivateFolder = {
-  uri: (name) => childUri(PRIVATE_URI, name),
+  uri: privateUri,
   write: writePrivate,
   writeText: (name, text) => writePrivate(name, [new Blob([text])]),
   readText: (name) =>

@@ -1,0 +1,185 @@
+import {
+  cacheDirectory,
+  deleteAsync,
+  documentDirectory,
+  makeDirectoryAsync,
+  readAsStringAsync,
+  readDirectoryAsync,
+} from 'expo-file-system/legacy';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { pickedFiles } from '../../../../modules/picked-files';
+import { accessDenied, diskFull, failure, missingFile, tooLarge } from '../errors';
+import { FileError, type FileContents, type Files, type PrivateFolder } from '../types';
+import { childUri, isPrivate, nameOf, privateUri, WORKING_COPY } from '../uris';
+
+const MAX_BYTES = 100 * 1024 * 1024;
+/** The native module keeps this folder out of iCloud backups by name. */
+const PRIVATE_FOLDER = `${documentDirectory}private`;
+/** Snapshots and shared copies. Emptied at each launch. */
+const SCRATCH_FOLDER = `${cacheDirectory}scratch`;
+
+const isFolder = (uri: string) => uri.endsWith('/');
+const labelOf = (uri: string) => (isPrivate(uri) ? WORKING_COPY : isFolder(uri) ? 'the folder' : 'the file');
+const privatePath = (name: string) => childUri(PRIVATE_FOLDER, name);
+const nativeUri = (uri: string) => (isPrivate(uri) ? privatePath(nameOf(uri)) : uri);
+const remove = (path: string) => deleteAsync(path, { idempotent: true });
+
+function explain(label: string, error: unknown): FileError {
+  if (error instanceof FileError) return error;
+  const { code, message } = error as Error & { code?: string };
+  if (code === 'missing') return missingFile(label);
+  if (code === 'denied') return accessDenied(label);
+  if (code === 'disk-full') return diskFull(label);
+  // Expo puts the name of the native function ahead of the cause, and on iOS a source line after it.
+  const cause = message.split('→ Caused by: ').pop() ?? message;
+  return failure(label, cause.replace(/^FileException: | \(at \S+:\d+\)$/g, ''));
+}
+
+async function prepareFolders() {
+  await remove(SCRATCH_FOLDER);
+  for (const folder of [SCRATCH_FOLDER, PRIVATE_FOLDER])
+    await makeDirectoryAsync(folder, { intermediates: true });
+}
+
+async function checkedSize(uri: string) {
+  const size = await pickedFiles.size(uri);
+  if (size > MAX_BYTES) throw tooLarge('this one', MAX_BYTES);
+  return size;
+}
+
+/**
+ * Files in place: through the Storage Access Framework on Android, through bookmarks on iOS. It uses
+ * expo-file-system's legacy API, the only one that reads a range as base64 off the JavaScript thread.
+ */
+export function createPhoneFiles(): Files {
+  const atomic = Platform.OS === 'ios';
+  let prepared: Promise<void> | undefined;
+  let scratchCount = 0;
+
+  const scratchPath = () => `${SCRATCH_FOLDER}/${++scratchCount}`;
+
+  /** Runs `action` once the folders exist, turning its failure into a `FileError` about `label`. */
+  async function run<T>(label: string, action: () => Promise<T>): Promise<T> {
+    try {
+      await (prepared ??= prepareFolders().catch((error: unknown) => {
+        prepared = undefined;
+        throw error;
+      }));
+      return await action();
+    } catch (error) {
+      throw explain(label, error);
+    }
+  }
+
+  const pick = (kind: Parameters<typeof pickedFiles.pick>[0], name = '') =>
+    run('the file browser', () => pickedFiles.pick(kind, name));
+
+  const isReachable = (uri: string) =>
+    pickedFiles.size(uri).then(
+      () => true,
+      () => false,
+    );
+
+  /** Reads from a copy, since a provider may not seek and the original may change between reads. */
+  async function openSnapshot(uri: string): Promise<FileContents> {
+    await checkedSize(nativeUri(uri));
+    const path = scratchPath();
+    try {
+      // Android may clear the cache while the app runs.
+      await makeDirectoryAsync(SCRATCH_FOLDER, { intermediates: true });
+      await pickedFiles.copy(nativeUri(uri), path);
+      return {
+        // A provider may give no size, or an old one.
+        size: await checkedSize(path),
+        hash: () => run(WORKING_COPY, () => pickedFiles.hash(path)),
+        read: (position, length) =>
+          run(WORKING_COPY, () => readAsStringAsync(path, { encoding: 'base64', position, length })),
+        close: () => run(WORKING_COPY, () => remove(path)),
+      };
+    } catch (error) {
+      await remove(path);
+      throw error;
+    }
+  }
+
+  const privateFolder: PrivateFolder = {
+    uri: privateUri,
+    write: (name, chunks) =>
+      run(WORKING_COPY, async () => {
+        await privateFolder.writeText(name, '');
+        for await (const chunk of chunks) {
+          if (typeof chunk !== 'string') throw new Error('a phone takes base64, not bytes.');
+          await pickedFiles.append(privatePath(name), chunk, true);
+        }
+      }),
+    writeText: (name, text) =>
+      run(WORKING_COPY, async () => {
+        await remove(privatePath(name));
+        await pickedFiles.append(privatePath(name), text, false);
+      }),
+    readText: (name) =>
+      run(WORKING_COPY, async () => {
+        if (!(await privateFolder.list()).includes(name)) throw missingFile(WORKING_COPY);
+        return readAsStringAsync(privatePath(name));
+      }),
+    list: () => run(WORKING_COPY, () => readDirectoryAsync(PRIVATE_FOLDER)),
+    remove: (name) => run(WORKING_COPY, () => remove(privatePath(name))),
+  };
+
+  return {
+    maxBytes: MAX_BYTES,
+    atomic,
+    private: privateFolder,
+
+    pickFiles: () => pick('files'),
+    pickSaveTarget: async (suggestedName) => (await pick('save', suggestedName))[0] ?? null,
+    pickFolder: async () => (await pick('folder'))[0] ?? null,
+
+    /** A phone grants access only through its picker, so the user has to pick the same thing again. */
+    async reconnect(uri) {
+      if (await isReachable(uri)) return true;
+      await pick(isFolder(uri) ? 'folder' : 'files');
+      return isReachable(uri);
+    },
+
+    keepOnly: (uris) => run('the list of picked files', () => pickedFiles.keepOnly(uris)),
+
+    list: (folderUri) =>
+      run('the folder', async () =>
+        (await pickedFiles.list(folderUri)).map((entry) => ({
+          ...entry,
+          kind: isFolder(entry.uri) ? 'folder' : 'file',
+        })),
+      ),
+
+    open: (uri) => run(labelOf(uri), () => openSnapshot(uri)),
+
+    hash: (uri) => run(labelOf(uri), () => pickedFiles.hash(nativeUri(uri))),
+
+    copy: (from, to) =>
+      run(labelOf(isPrivate(to) ? from : to), async () => {
+        const [source, target] = [nativeUri(from), nativeUri(to)];
+        await pickedFiles.copy(source, target);
+        // An Android provider that writes through a pipe can keep the old tail and report success.
+        if (
+          !atomic &&
+          !isPrivate(to) &&
+          (await pickedFiles.hash(source)) !== (await pickedFiles.hash(target))
+        ) {
+          throw new Error('the app that stores it did not keep exactly what was written.');
+        }
+      }),
+
+    share: (uri, name) =>
+      run(labelOf(uri), async () => {
+        // The copy stays until the next launch: the receiving app may read it after the sheet has closed.
+        const folder = scratchPath();
+        const path = childUri(folder, name.replaceAll('/', '_'));
+        await makeDirectoryAsync(folder, { intermediates: true });
+        await pickedFiles.copy(nativeUri(uri), path);
+        await shareAsync(path);
+      }),
+  };
+}
