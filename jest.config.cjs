@@ -1,5 +1,5 @@
 const seed = '<rootDir>/scripts/jest/seed.cjs';
-const esmOnly = ['iconv-lite', 'fuzzysort'];
+const esmOnly = ['@prettier/plugin-xml', '@wasm-fmt', 'iconv-lite', 'fuzzysort'];
 const phoneSources = [
   '(jest-)?react-native',
   '@react-native',

@@ -8,6 +8,7 @@ import { build } from 'esbuild';
 
 const root = fileURLToPath(new URL('.', import.meta.url));
 const dist = join(root, 'dist');
+const unused = join(root, 'src/formatting/unusedModule.ts');
 
 async function bundle(entry) {
   const { outputFiles } = await build({
@@ -18,6 +19,9 @@ async function bundle(entry) {
     format: 'iife',
     target: ['safari16.4', 'chrome100'],
     loader: { '.wasm': 'binary' },
+    alias: { fs: unused, path: unused, 'node-sql-parser': unused },
+    // gofmt reads `import.meta` only to fetch the module that is embedded here.
+    logOverride: { 'empty-import-meta': 'silent' },
     legalComments: 'none',
   });
   return outputFiles[0].text;

@@ -1,0 +1,96 @@
+import { formatJson } from '../formatters/json';
+import { formatMarkdown } from '../formatters/markdown';
+import { formatXml } from '../formatters/xml';
+import { formatYaml } from '../formatters/yaml';
+import { formatting } from './harness';
+
+describe('JSON', () => {
+  const json = formatting(formatJson, 'json');
+
+  test('spells numbers and strings as before', async () => {
+    expect(await json('[-0.10,12345678901234567890,1E+5,1.0,"\\u00e9\\/"]')).toBe(
+      '[-0.10, 12345678901234567890, 1E+5, 1.0, "\\u00e9\\/"]\n',
+    );
+  });
+
+  test('may have comments and trailing commas', async () => {
+    expect(await json('{\n// note\n"a":1, /* b */\n}')).toBe('{\n  // note\n  "a": 1 /* b */\n}\n');
+  });
+
+  test.each(["\n{a:'x'}", '[1,\n0x10]', '[1,\nNaN]', '{"a":1}\n{"a":2}'])('refuses %j', async (text) => {
+    await expect(json(text)).rejects.toThrow(/^Line 2: /);
+  });
+});
+
+describe('YAML', () => {
+  const yaml = formatting(formatYaml, 'yaml');
+
+  test('is indented with spaces whatever the settings say', async () => {
+    expect(await yaml('a:\n      b:   [1,2] # c\n', { useTabs: true })).toBe('a:\n  b: [1, 2] # c\n');
+  });
+
+  test('refuses to break a template', async () => {
+    await expect(yaml('x: 1\na: {{ .Values.x }}\n')).rejects.toThrow(/^Line 2: .*\{\{ \.Values\.x \}\}/);
+  });
+
+  test('formats around templates that are inside strings', async () => {
+    expect(await yaml("a:   ${{ github.ref }}\nb:  '{{ item }}'\n")).toBe(
+      'a: ${{ github.ref }}\nb: "{{ item }}"\n',
+    );
+  });
+
+  test('keeps the trailing spaces of a block scalar', async () => {
+    expect(await yaml('a:   |\n    x  \n    y\n')).toBe('a: |\n  x  \n  y\n');
+  });
+});
+
+describe('XML', () => {
+  const xml = formatting(formatXml, 'xml');
+
+  test('indents elements', async () => {
+    expect(await xml('<a><b   c="1"/><!-- d --></a>')).toBe('<a>\n  <b c="1" />\n  <!-- d -->\n</a>\n');
+  });
+
+  test.each([
+    '<b> </b>',
+    '<b>&amp;</b>',
+    '<b> x  y\n z </b>',
+    '<b>x<i><u/></i></b>',
+    '<b><![CDATA[ < ]]></b>',
+    '<b xml:space="preserve"><i><u/></i></b>',
+    '<text><tspan>a</tspan><tspan>b</tspan></text>',
+  ])('keeps the text of %j', async (element) => {
+    expect(await xml(`<a>${element}</a>`)).toBe(`<a>\n  ${element}\n</a>\n`);
+  });
+
+  test('keeps a document type with its entities', async () => {
+    const head = '<?xml version="1.0"?>\n<!DOCTYPE a [\n<!ENTITY my-e "x">\n]>\n';
+    expect(await xml(`${head}<a><b>&my-e;</b></a>`)).toBe(`${head}<a>\n  <b>&my-e;</b>\n</a>\n`);
+  });
+
+  test('refuses mismatched tags, with the line', async () => {
+    await expect(xml('<a><b></c></a>')).rejects.toThrow(/^Line 1: Expected closing tag 'b'/);
+    await expect(xml('<a>\n<b>')).rejects.toThrow('Line 2: <b> is never closed.');
+    await expect(xml('<!DOCTYPE a [\n]>\n<a><b></c></a>')).rejects.toThrow(/^Line 3: /);
+  });
+});
+
+describe('Markdown', () => {
+  const markdown = formatting(formatMarkdown, 'markdown');
+
+  test.each(['rust', 'rc', 'text', '', 'js'])('keeps the contents of a %j fence', async (label) => {
+    const fence = `\`\`\`${label}\nfn  a( ){}  \n  \n\tb\t\n\`\`\`\n`;
+    expect(await markdown(`#   Title\n${fence}`)).toBe(`# Title\n\n${fence}`);
+  });
+
+  test('keeps trailing spaces in code inside a list or a quote', async () => {
+    expect(await markdown('* a\n\n  ```\n  b  \n  ```\n\n> ```\n> c \n> ```\n')).toBe(
+      '- a\n\n  ```\n  b  \n  ```\n\n> ```\n> c \n> ```\n',
+    );
+  });
+
+  test('keeps hard breaks and front matter', async () => {
+    const text = '---\na:   1\n---\n\nb  \nc\n';
+    expect(await markdown(text)).toBe(text);
+  });
+});

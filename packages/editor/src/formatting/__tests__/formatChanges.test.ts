@@ -1,0 +1,28 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { EditorState } from '@codemirror/state';
+import { builtInLanguages } from '@tabbed/core';
+import { formatChanges } from '..';
+
+const state = EditorState.create({ doc: 'a=1' });
+const indentation = { indentSize: 3, useTabs: false };
+const workerFiles = readdirSync(join(__dirname, '../workers'));
+
+test('only plain text, Rust, Shell, INI and Resource Script have no formatter', () => {
+  const without = builtInLanguages.filter(({ formatter }) => formatter === null);
+  expect(without.map(({ id }) => id)).toEqual(['text', 'rust', 'shell', 'ini', 'rc']);
+});
+
+test.each(builtInLanguages)('$name reaches a worker only if its row has a formatter', async (language) => {
+  const run = jest.fn().mockResolvedValue([{ from: 3, to: 3, insert: ';' }]);
+  const changes = formatChanges(state, language, indentation, { run });
+  if (language.formatter === null) {
+    await expect(changes).rejects.toThrow(`${language.name} has no formatter.`);
+    expect(run).not.toHaveBeenCalled();
+  } else {
+    expect((await changes).apply(state.doc).toString()).toBe('a=1;');
+    const [worker, request] = run.mock.calls[0];
+    expect(workerFiles).toContain(`${worker}.worker.ts`);
+    expect(request).toEqual({ text: 'a=1', formatter: language.formatter, ...indentation });
+  }
+});

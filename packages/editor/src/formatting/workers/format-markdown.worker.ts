@@ -1,0 +1,5 @@
+import { serve } from '../../workers/serve';
+import { formatMarkdown } from '../formatters/markdown';
+import { formatJob } from '../job';
+
+serve(formatJob(formatMarkdown));
