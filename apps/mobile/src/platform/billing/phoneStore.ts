@@ -61,6 +61,8 @@ export function createPhoneStore(): Billing {
   let handler: PurchaseHandler | undefined;
   /** The callers of `purchase` that have no answer yet, by product id. */
   const waiting = new Map<string, ((result: PurchaseResult) => void)[]>();
+  /** One purchase can arrive at once as an event, as a result and from `catchUp`. */
+  const delivering = new Set<string>();
 
   function answer(productId: string, result: PurchaseResult) {
     for (const resolve of waiting.get(productId) ?? []) resolve(result);
@@ -74,11 +76,15 @@ export function createPhoneStore(): Billing {
     if (!isPaid(purchase)) {
       return answer(productId, { outcome: 'failed', message: storeRefused('it shows no payment.') });
     }
+    if (delivering.has(productId)) return;
+    delivering.add(productId);
     try {
       if (!handler) throw new Error('Nothing is listening for purchases.');
       await handler(productId);
     } catch {
       return answer(productId, { outcome: 'failed', message: NOT_RECORDED });
+    } finally {
+      delivering.delete(productId);
     }
     answer(productId, { outcome: 'purchased' });
     if (isAcknowledged(purchase)) return;

@@ -1,0 +1,63 @@
+import { phone } from './support/phone';
+
+import { Platform } from 'react-native';
+
+import { createPhoneFiles } from '../phone/phoneFiles';
+import { describeFilesContract, failsWith } from './support/contract';
+
+const { files, pickFile, stage, textOf } = describeFilesContract({
+  newDevice() {
+    phone.reset();
+    return phone;
+  },
+  launch: createPhoneFiles,
+  toChunk: (bytes) => bytes.toString('base64'),
+});
+
+const cached = () => phone.disk.paths().filter((path) => path.startsWith('app/cache/'));
+
+describe('on a phone', () => {
+  it('reads the whole of a file whose provider gives its size as 0', async () => {
+    const uri = await pickFile('a.txt', 'text');
+    phone.claimSize('a.txt', 0);
+    expect(await textOf(uri)).toBe('text');
+  });
+
+  it('never reports success with the old tail left in the file', async () => {
+    const uri = await pickFile('a.txt', 'hello\nworld\n');
+    phone.keepsOldTail = true;
+    const copying = files().copy(await stage('a\n'), uri);
+    if (Platform.OS === 'android') return failsWith('failed', copying);
+    await copying;
+    expect(await textOf(uri)).toBe('a\n');
+  });
+
+  it("gives a native failure's cause without Expo's wrapping", async () => {
+    const uri = await pickFile('a.txt', 'old');
+    phone.writeRefusal = 'It is read-only.';
+    await expect(files().copy(await stage('new'), uri)).rejects.toThrow(
+      /^Could not use the file: It is read-only\.$/,
+    );
+  });
+
+  it('removes snapshots on close, on failure and at the next launch', async () => {
+    const uri = await pickFile('a.txt', 'text');
+    await textOf(uri);
+    expect(cached()).toEqual([]);
+
+    phone.disk.freeBytes = 2;
+    await failsWith('disk-full', files().open(uri));
+    expect(cached()).toEqual([]);
+
+    phone.disk.freeBytes = Infinity;
+    await files().open(uri);
+    expect(cached()).toHaveLength(1);
+    await createPhoneFiles().private.list();
+    expect(cached()).toEqual([]);
+  });
+
+  it('shares a copy under the given name', async () => {
+    await files().share(await stage('text'), 'my notes #1.txt');
+    expect(phone.shared).toEqual([{ name: 'my notes #1.txt', bytes: Buffer.from('text') }]);
+  });
+});

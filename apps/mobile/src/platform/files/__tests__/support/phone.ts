@@ -1,0 +1,152 @@
+/**
+ * A phone's files for tests under the iOS and Android presets. Import it before any module of the app:
+ *
+ *     import { phone } from '../platform/files/__tests__/support/phone';
+ *
+ *     beforeEach(() => phone.reset());
+ *     phone.disk.put('notes/a.txt', bytes);
+ *     phone.willPick('notes/a.txt');   // then press Open file
+ *     expect(phone.disk.get('notes/a.txt')).toEqual(saved);
+ *
+ * It replaces the local native module, expo-file-system and expo-sharing. It follows the module's contract and
+ * so tests the app's side only: none of the Kotlin or Swift runs.
+ */
+import { createHash } from 'node:crypto';
+
+import { Platform } from 'react-native';
+
+import type { PickedFilesModule } from '../../../../../modules/picked-files';
+import { baseName, type Device, Disk } from './disk';
+
+const OWN = 'file:///';
+const PICKED = 'picked:/';
+
+/** Decorated as expo-modules-core decorates it on each platform. */
+function nativeError(code: string, reason: string) {
+  const message =
+    Platform.OS === 'ios'
+      ? `FunctionCallException: Calling the 'copy' function has failed (at ExpoModulesCore/AsyncFunctionDefinition.swift:1)\n→ Caused by: FileException: ${reason} (at PickedFiles/Failures.swift:4)`
+      : `Call to function 'PickedFiles.copy' has been rejected.\n→ Caused by: ${reason}`;
+  return Object.assign(new Error(message), { code });
+}
+
+const covers = (grant: string, uri: string) =>
+  grant === uri || (grant.endsWith('/') && uri.startsWith(grant));
+const ownPath = (uri: string) => decodeURIComponent(uri.slice(OWN.length));
+
+class Phone implements Device {
+  disk = new Disk();
+  /** What reached the share sheet. */
+  shared: { name: string; bytes?: Buffer }[] = [];
+  /** Android only: the provider writes through a pipe and never truncates. */
+  keepsOldTail = false;
+  /** Why every write to a user's file fails, if it does. */
+  writeRefusal: string | null = null;
+  private grants = new Set<string>();
+  private picks: string[] = [];
+  private claimedSizes = new Map<string, number>();
+
+  reset() {
+    const { native, fileSystem, ...state } = new Phone();
+    Object.assign(this, state);
+  }
+
+  willPick(...paths: string[]) {
+    this.picks = paths;
+  }
+
+  revokeAccess() {
+    this.grants.clear();
+  }
+
+  claimSize(path: string, size: number) {
+    this.claimedSizes.set(path, size);
+  }
+
+  private uriOf(path: string) {
+    return PICKED + path + (this.disk.isFolder(path) ? '/' : '');
+  }
+
+  private reach(uri: string) {
+    const isOwn = uri.startsWith(OWN);
+    if (!isOwn && ![...this.grants].some((grant) => covers(grant, uri)))
+      throw nativeError('denied', 'No grant.');
+    const path = isOwn ? ownPath(uri) : uri.slice(PICKED.length).replace(/\/$/, '');
+    if (!this.disk.get(path) && !this.disk.isFolder(path)) throw nativeError('missing', 'ENOENT');
+    return path;
+  }
+
+  private read(uri: string) {
+    return this.disk.get(this.reach(uri))!;
+  }
+
+  /** When the disk fills, what fitted stays, unless the write is atomic. */
+  private write(
+    path: string,
+    bytes: Buffer,
+    { atomic = false, start = Buffer.alloc(0), tail = Buffer.alloc(0) },
+  ) {
+    const fitting = this.disk.allocate(bytes);
+    const isWhole = fitting.length === bytes.length;
+    if (isWhole || !atomic)
+      this.disk.put(path, Buffer.concat([start, fitting, tail.subarray(fitting.length)]));
+    if (!isWhole) throw nativeError('disk-full', 'ENOSPC');
+  }
+
+  readonly native: PickedFilesModule = {
+    pick: async (kind) =>
+      this.picks.splice(0).map((path) => {
+        // Android's picker leaves a file that is to be replaced as it is.
+        if (kind === 'save' && (Platform.OS === 'ios' || !this.disk.get(path))) this.disk.put(path, '');
+        this.grants.add(this.uriOf(path));
+        return { uri: this.uriOf(path), name: baseName(path) };
+      }),
+    keepOnly: async (uris) => {
+      this.grants = new Set([...this.grants].filter((grant) => uris.some((uri) => covers(grant, uri))));
+    },
+    list: async (uri) => {
+      const folder = this.reach(uri);
+      return this.disk.childNames(folder).map((name) => ({ uri: this.uriOf(`${folder}/${name}`), name }));
+    },
+    size: async (uri) => {
+      const path = this.reach(uri);
+      return this.claimedSizes.get(path) ?? this.disk.get(path)?.length ?? 0;
+    },
+    hash: async (uri) => createHash('sha256').update(this.read(uri)).digest('hex'),
+    copy: async (from, to) => {
+      const bytes = this.read(from);
+      const atomic = Platform.OS === 'ios';
+      if (to.startsWith(OWN)) return this.write(ownPath(to), bytes, { atomic });
+      const old = this.read(to);
+      if (this.writeRefusal) throw nativeError('failed', this.writeRefusal);
+      this.write(this.reach(to), bytes, { atomic, tail: this.keepsOldTail && !atomic ? old : undefined });
+    },
+    append: async (uri, data, isBase64) => {
+      const path = ownPath(uri);
+      this.write(path, Buffer.from(data, isBase64 ? 'base64' : 'utf8'), { start: this.disk.get(path) });
+    },
+  };
+
+  readonly fileSystem = {
+    documentDirectory: `${OWN}app/documents/`,
+    cacheDirectory: `${OWN}app/cache/`,
+    makeDirectoryAsync: async () => {},
+    deleteAsync: async (uri: string) => this.disk.remove(ownPath(uri)),
+    readDirectoryAsync: async (uri: string) => this.disk.childNames(ownPath(uri)),
+    readAsStringAsync: async (uri: string, { encoding = 'utf8', position = 0, length = Infinity } = {}) => {
+      const bytes = this.disk.get(ownPath(uri));
+      if (!bytes) throw nativeError('ERR_FILE_NOT_EXISTS', `File '${uri}' does not exist`);
+      return bytes.subarray(position, position + length).toString(encoding as BufferEncoding);
+    },
+  };
+}
+
+export const phone = new Phone();
+
+jest.doMock('../../../../../modules/picked-files', () => ({ pickedFiles: phone.native }));
+jest.doMock('expo-file-system/legacy', () => phone.fileSystem);
+jest.doMock('expo-sharing', () => ({
+  shareAsync: async (uri: string) => {
+    phone.shared.push({ name: baseName(ownPath(uri)), bytes: phone.disk.get(ownPath(uri)) });
+  },
+}));

@@ -1,0 +1,51 @@
+import { createWebFiles } from '../web/webFiles';
+import { Browser } from './support/browser';
+import { describeFilesContract, failsWith } from './support/contract';
+
+let browser: Browser;
+
+const { files, pickFile, stage, textOf } = describeFilesContract({
+  newDevice: () => (browser = new Browser()),
+  launch: createWebFiles,
+  toChunk: (bytes) => new Uint8Array(bytes).buffer,
+});
+
+describe('in a browser', () => {
+  it.each(['refuse', 'no gesture'] as const)(
+    'writes nothing when the prompt ends in "%s"',
+    async (answer) => {
+      const uri = await pickFile('a.txt', 'old');
+      browser.answer = answer;
+      await failsWith('denied', files().copy(await stage('new'), uri));
+      expect([await files().reconnect(uri), await textOf(uri)]).toEqual([false, 'old']);
+    },
+  );
+
+  it('saves after the gesture has lapsed, if it reconnected during it', async () => {
+    const uri = await pickFile('a.txt', 'old');
+    await files().reconnect(uri);
+    browser.answer = 'no gesture';
+    await files().copy(await stage('new'), uri);
+    expect(await textOf(uri)).toBe('new');
+  });
+
+  it('gives a launched file the uri that it had when picked', async () => {
+    const uri = await pickFile('a.txt', 'old');
+    browser.willPick('a.txt');
+    const [handle] = await window.showOpenFilePicker({ multiple: false });
+    expect(await createWebFiles().adopt(handle)).toEqual({ uri, name: 'a.txt' });
+  });
+
+  it('hashes past the first block', async () => {
+    const bytes = Buffer.alloc(9 * 2 ** 20);
+    const uri = await pickFile('a.log', bytes);
+    const before = await files().hash(uri);
+    browser.disk.put('a.log', bytes.fill(1, bytes.length - 1));
+    expect(await files().hash(uri)).not.toBe(before);
+  });
+
+  it('says what is needed where File System Access is missing', async () => {
+    Object.assign(globalThis, { window: {} });
+    await expect(files().pickFiles()).rejects.toThrow(/File System Access.*Chrome or Edge/);
+  });
+});
