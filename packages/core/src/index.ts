@@ -1,3 +1,10 @@
+export * from './chords';
 export * from './chunk';
 export * from './editorColors';
+export * from './encodings';
+export * from './entitlement';
+export * from './errors';
 export * from './languages';
+export * from './limits';
+export type * from './messages';
+export * from './settings';

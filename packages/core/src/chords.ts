@@ -1,0 +1,40 @@
+/** The parts of a DOM keyboard event that make a chord. */
+export interface KeyPress {
+  key: string;
+  code: string;
+  ctrlKey: boolean;
+  metaKey: boolean;
+  altKey: boolean;
+  shiftKey: boolean;
+  getModifierState?(key: 'AltGraph'): boolean;
+}
+
+/**
+ * Names a key press as in `Mod+Shift+P`, where `Mod` is Cmd on Apple devices and Ctrl elsewhere.
+ * Null for a lone modifier, and for AltGr, which types characters.
+ */
+export function chordOf(press: KeyPress, apple: boolean): string | null {
+  if (['Control', 'Meta', 'Alt', 'Shift'].includes(press.key)) return null;
+  if (!apple && press.getModifierState?.('AltGraph')) return null;
+  const parts = [
+    (apple ? press.metaKey : press.ctrlKey) && 'Mod',
+    apple ? press.ctrlKey && 'Ctrl' : press.metaKey && 'Meta',
+    press.shiftKey && 'Shift',
+    press.altKey && 'Alt',
+    keyName(press),
+  ];
+  return parts.filter(Boolean).join('+');
+}
+
+function keyName({ key, code }: KeyPress): string {
+  if (key === ' ') return 'Space';
+  if (/^[!-~]$/.test(key)) return key.toUpperCase();
+  // Option on a Mac and non-Latin layouts change the character, so name the key by its place.
+  return /^(?:Key|Digit)(.)$/.exec(code)?.[1] ?? key;
+}
+
+/** A chord as the user's keyboard labels it. */
+export function chordLabel(chord: string, apple: boolean): string {
+  const label = chord.replace('Mod', apple ? 'Cmd' : 'Ctrl').replace('Arrow', '');
+  return apple ? label.replace('Alt', 'Option') : label;
+}

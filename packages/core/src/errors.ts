@@ -1,0 +1,4 @@
+/** The sentence to show for anything thrown. */
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

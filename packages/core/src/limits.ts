@@ -1,0 +1,7 @@
+export const MEGABYTE = 1024 * 1024;
+
+/** Larger files open read-only. */
+export const MAX_EDITABLE_BYTES = 20 * MEGABYTE;
+
+/** A NUL byte this near the start of a file with no BOM means that it isn't 8-bit text. */
+export const BINARY_SNIFF_BYTES = 8 * 1024;

@@ -1,0 +1,39 @@
+import type { DocumentEvents, DocumentRequests } from './documents';
+import type { TextRequests } from './text';
+import type { ViewEvents, ViewRequests } from './view';
+
+export type * from './actions';
+export type * from './documents';
+export type * from './text';
+export type * from './view';
+
+/** Everything that the app can ask of the page. The page starts on requests in the order they were sent. */
+export type PageRequests = TextRequests & DocumentRequests & ViewRequests & WorkerRequests;
+
+/** Everything that the page tells the app unasked. */
+export type PageEvents = DocumentEvents & ViewEvents & LifeEvents;
+
+interface WorkerRequests {
+  /** Answers `needsWorker`. */
+  provideWorker(params: { name: string } & ({ source: string } | { error: string })): void;
+}
+
+interface LifeEvents {
+  /** A new, empty page is listening. */
+  ready: null;
+  needsWorker: { name: string };
+}
+
+export type RequestName = keyof PageRequests;
+export type ParamsOf<Name extends RequestName> = Parameters<PageRequests[Name]>;
+export type ResultOf<Name extends RequestName> = ReturnType<PageRequests[Name]>;
+export type EventName = keyof PageEvents;
+
+export interface AppMessage {
+  id: number;
+  request: RequestName;
+  params?: unknown;
+}
+
+export type PageMessage =
+  { id: number; result?: unknown } | { id: number; error: string } | { event: EventName; data: unknown };

@@ -1,0 +1,46 @@
+import {
+  cursorCharLeft,
+  cursorCharRight,
+  cursorLineDown,
+  cursorLineUp,
+  indentLess,
+  indentMore,
+  selectAll,
+} from '@codemirror/commands';
+import { indentUnit } from '@codemirror/language';
+import { countColumn } from '@codemirror/state';
+import type { EditorView } from '@codemirror/view';
+import { languageOf } from '../view/language';
+import type { Action } from './types';
+
+function replaceSelection(view: EditorView, text: string, userEvent: string): void {
+  view.dispatch(view.state.replaceSelection(text), { userEvent, scrollIntoView: true });
+}
+
+/** Indents selected lines, or types a tab: in code, as the settings say, and in plain text, a real one. */
+function tab(view: EditorView): void {
+  const { state } = view;
+  const { from, to } = state.selection.main;
+  const line = state.doc.lineAt(from);
+  if (to > line.to) return void indentMore(view);
+  const unit = state.facet(indentUnit);
+  if (unit === '\t' || !languageOf(state).grammar) return replaceSelection(view, '\t', 'input.type');
+  const column = countColumn(line.text, state.tabSize, from - line.from);
+  replaceSelection(view, unit.slice(column % unit.length), 'input.type');
+}
+
+export const basicActions = {
+  undo: (_, { page }) => page.panes.active.travel('undo'),
+  redo: (_, { page }) => page.panes.active.travel('redo'),
+  insert: (view, { text }) =>
+    text && replaceSelection(view, text, text.length > 1 ? 'input.paste' : 'input.type'),
+  deleteSelection: (view) => replaceSelection(view, '', 'delete.cut'),
+  selectAll,
+  tab,
+  indent: indentMore,
+  outdent: indentLess,
+  caretLeft: cursorCharLeft,
+  caretRight: cursorCharRight,
+  caretUp: cursorLineUp,
+  caretDown: cursorLineDown,
+} satisfies Record<string, Action>;

@@ -1,0 +1,55 @@
+import { ChangeSet, Text } from '@codemirror/state';
+import { SNIFF_LENGTH, type DocumentRequests } from '@tabbed/core';
+import type { Handlers, Page } from '../page';
+import { PageDocument } from './pageDocument';
+
+export function documentRequests(page: Page): Handlers<keyof DocumentRequests> {
+  const { texts } = page;
+  return {
+    open({ key, replaces, ...stored }) {
+      if (replaces !== undefined && page.document(stored.id).version !== replaces) return null;
+      const opened = PageDocument.restore(key === null ? Text.empty : texts.get(key), stored);
+      page.panes.install(opened);
+      return { start: opened.text.sliceString(0, SNIFF_LENGTH) };
+    },
+
+    close: ({ id }) => page.panes.remove(id),
+
+    hold({ id, key, saved }) {
+      const source = page.document(id);
+      const { text, version } = (saved && source.saved) || source;
+      texts.set(key, text);
+      return { version, start: text.sliceString(0, SNIFF_LENGTH) };
+    },
+
+    compare({ id, key }) {
+      const { text, version } = page.document(id);
+      return text.eq(texts.get(key)) ? version : null;
+    },
+
+    markSaved({ id, key, version }) {
+      page.document(id).saved = { text: texts.get(key), version };
+    },
+
+    history({ id }) {
+      const { version, history } = page.document(id);
+      return { version, json: history.serialize() };
+    },
+
+    salvage({ key, changes }) {
+      texts.set(key, insertedText(changes.map((change) => ChangeSet.fromJSON(JSON.parse(change)))));
+    },
+  };
+}
+
+/** What is left of all that `changes` inserted, each run on a line of its own. */
+function insertedText(changes: ChangeSet[]): Text {
+  const lines: string[] = [];
+  if (changes.length > 0) {
+    const all = changes.reduce((sum, change) => sum.compose(change));
+    all.iterChanges((_a, _b, _c, _d, inserted) => {
+      if (inserted.length > 0) for (const line of inserted.iterLines()) lines.push(line);
+    });
+  }
+  return lines.length > 0 ? Text.of(lines) : Text.empty;
+}

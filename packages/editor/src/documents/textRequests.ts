@@ -1,0 +1,36 @@
+import type { TextRequests } from '@tabbed/core';
+import { encodePiece, pieceAt } from '../encoding/fileEncoder';
+import { unpack } from '../host';
+import type { Handlers, Page } from '../page';
+import { PageDocument } from './pageDocument';
+
+export function textRequests(page: Page): Handlers<keyof TextRequests> {
+  const { texts } = page;
+  return {
+    decode({ key, chunk, last, reading, previewAs }) {
+      const decoder = texts.decoder(key, reading);
+      const problem = decoder.add(unpack(chunk), last);
+      if (problem) {
+        texts.release(key);
+        return { problem };
+      }
+      if (last) return { decoded: decoder.decoded };
+      if (previewAs) page.panes.install(PageDocument.preview(previewAs, decoder.builder.text));
+      return null;
+    },
+
+    append: ({ key, piece }) => texts.builder(key).add(JSON.parse(piece)),
+
+    slice({ key, from }) {
+      const { piece, next } = pieceAt(texts.get(key), from);
+      return { piece: JSON.stringify(piece), next };
+    },
+
+    encode({ key, from, format }) {
+      const result = encodePiece(texts.get(key), from, format);
+      return 'bytes' in result ? { chunk: page.host.pack(result.bytes), next: result.next } : result;
+    },
+
+    release: ({ key }) => texts.release(key),
+  };
+}

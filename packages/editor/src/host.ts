@@ -1,0 +1,41 @@
+import type { AppMessage, Chunk, PageMessage } from '@tabbed/core';
+import { base64 } from 'iconv-lite/codecs';
+
+/** The page's end of the channel to the app. */
+export interface Host {
+  send(message: PageMessage): void;
+  listen(receive: (message: AppMessage) => void): void;
+  /** Bytes in the form that this channel carries. */
+  pack(bytes: Uint8Array): Chunk;
+}
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage(message: string): void };
+  }
+}
+
+export function unpack(chunk: Chunk): Uint8Array {
+  return typeof chunk === 'string' ? base64.encode(chunk) : new Uint8Array(chunk);
+}
+
+/** A WebView carries only strings, and iOS cuts them at a NUL, so everything goes as JSON. */
+export function webViewHost(): Host {
+  return {
+    send: (message) => window.ReactNativeWebView?.postMessage(JSON.stringify(message)),
+    // Android dispatches on the document and iOS on the window. Capturing on the window hears both.
+    listen: (receive) => window.addEventListener('message', ({ data }) => receive(JSON.parse(data)), true),
+    pack: (bytes) => base64.decode(bytes),
+  };
+}
+
+export function frameHost(): Host {
+  return {
+    send: (message) => window.parent.postMessage(message, location.origin),
+    listen: (receive) =>
+      window.addEventListener('message', ({ data, source, origin }) => {
+        if (source === window.parent && origin === location.origin) receive(data);
+      }),
+    pack: (bytes) => bytes.slice().buffer,
+  };
+}

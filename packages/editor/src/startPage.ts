@@ -1,0 +1,33 @@
+import { messageOf, type AppMessage } from '@tabbed/core';
+import { documentRequests } from './documents/documentRequests';
+import { textRequests } from './documents/textRequests';
+import type { Host } from './host';
+import { Page, type Handlers } from './page';
+import { listenForChords } from './view/chords';
+import { viewRequests } from './view/viewRequests';
+
+/** Draws the editor in `root` and serves the app's requests. */
+export function startPage(host: Host, root: HTMLElement): Page {
+  const page = new Page(host, root);
+  const handlers: Handlers = {
+    ...textRequests(page),
+    ...documentRequests(page),
+    ...viewRequests(page),
+    provideWorker: (answer) => page.workerSources.provide(answer),
+  };
+
+  async function answer({ id, request, params }: AppMessage) {
+    try {
+      const result = (handlers[request] as (params: unknown) => unknown)(params);
+      // A ready result is sent at once, so that no later change overtakes it.
+      host.send({ id, result: result instanceof Promise ? await result : result });
+    } catch (error) {
+      host.send({ id, error: messageOf(error) });
+    }
+  }
+
+  listenForChords(page, root);
+  host.listen(answer);
+  page.emit('ready', null);
+  return page;
+}

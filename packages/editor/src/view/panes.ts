@@ -1,0 +1,116 @@
+import { EditorView } from '@codemirror/view';
+import { editorColors, type Arrangement, type PaneIndex, type PerPane } from '@tabbed/core';
+import type { PageDocument } from '../documents/pageDocument';
+import type { Page } from '../page';
+import { LanguageCache } from './language';
+import { Pane } from './pane';
+import { syncScrolling } from './syncScrolling';
+
+/** The two panes, laid out and filled as the app last arranged them. */
+export class Panes {
+  private readonly panes: PerPane<Pane>;
+  private readonly languages = new LanguageCache(() => this.refresh());
+  private arrangement: Arrangement = {
+    mode: 'single',
+    syncScroll: false,
+    activePane: 0,
+    shown: [null, null],
+  };
+  /** The focus was asked for before the active pane had its document. */
+  private focusWanted = false;
+
+  constructor(
+    private readonly page: Page,
+    private readonly root: HTMLElement,
+  ) {
+    this.panes = [this.createPane(0), this.createPane(1)];
+    syncScrolling(this.panes, () => this.arrangement.syncScroll);
+    window.addEventListener('resize', () => this.keepCaretInView());
+    window.addEventListener('blur', () => (this.focusWanted = false));
+  }
+
+  get active(): Pane {
+    return this.panes[this.arrangement.activePane];
+  }
+
+  other(pane: Pane): Pane {
+    return this.panes[pane.index === 0 ? 1 : 0];
+  }
+
+  arrange(arrangement: Arrangement): void {
+    const hadFocus = this.active.view.hasFocus;
+    this.arrangement = arrangement;
+    this.focusWanted ||= hadFocus;
+    this.refresh();
+  }
+
+  /** Adds a document. One that takes the place of an earlier text keeps the panes where they were. */
+  install(document: PageDocument): void {
+    for (const pane of this.panes) {
+      if (pane.document?.id === document.id) document.positions[pane.index] = pane.position;
+    }
+    this.page.documents.set(document.id, document);
+    this.refresh();
+  }
+
+  remove(id: string): void {
+    this.page.documents.delete(id);
+    this.refresh();
+  }
+
+  focus(): void {
+    this.focusWanted = true;
+    this.refresh();
+  }
+
+  refresh(): void {
+    const { options, documents } = this.page;
+    if (!options) return;
+    const { mode, shown, activePane } = this.arrangement;
+    const colors = editorColors[options.scheme];
+    Object.assign(this.root.style, {
+      display: 'flex',
+      flexDirection: mode === 'horizontal' ? 'column' : 'row',
+      gap: '1px',
+      background: colors.gutter,
+      colorScheme: options.scheme,
+    });
+    for (const pane of this.panes) {
+      const wanted = shown[pane.index];
+      const document = wanted && documents.get(wanted.id);
+      Object.assign(pane.element.style, {
+        display: mode === 'single' && pane.index !== activePane ? 'none' : 'flex',
+        background: colors.background,
+      });
+      if (document) {
+        const readOnly = wanted.readOnly || document.partial;
+        pane.show(document, { ...options, ...wanted, readOnly, code: this.languages.get(wanted.language) });
+      } else {
+        pane.clear();
+      }
+    }
+    if (this.focusWanted && this.active.document) {
+      this.focusWanted = false;
+      if (!this.active.view.hasFocus) this.active.view.focus();
+    }
+  }
+
+  private createPane(index: PaneIndex): Pane {
+    const element = this.root.appendChild(document.createElement('div'));
+    Object.assign(element.style, { flex: '1 1 0', minWidth: '0', minHeight: '0' });
+    const activate = () => {
+      if (index === this.arrangement.activePane) return;
+      this.arrangement = { ...this.arrangement, activePane: index };
+      this.page.emit('focused', { pane: index });
+    };
+    element.addEventListener('focusin', activate);
+    element.addEventListener('mousedown', activate, true);
+    return new Pane(this.page, index, element);
+  }
+
+  /** A keyboard that opens shrinks the page, and mustn't cover the caret. */
+  private keepCaretInView(): void {
+    const { view } = this.active;
+    if (view.hasFocus) view.dispatch({ effects: EditorView.scrollIntoView(view.state.selection.main.head) });
+  }
+}

@@ -1,0 +1,72 @@
+import { deleteCharBackward } from '@codemirror/commands';
+import { indentUnit } from '@codemirror/language';
+import { Compartment, EditorState, Facet, type Extension, type StateEffect } from '@codemirror/state';
+import { EditorView, highlightWhitespace, keymap } from '@codemirror/view';
+import type { PageOptions, ShownDocument } from '@tabbed/core';
+import { languageRow } from './language';
+import { editorTheme } from './theme';
+
+/** All that decides how a pane shows a document. */
+export interface Setup extends PageOptions, ShownDocument {
+  /** The language's code behaviour, once it has loaded. */
+  code: Extension | null;
+}
+
+/** A piece of configuration that is rebuilt only when its input changes, so that typing isn't disturbed. */
+function part<Input>(pick: (setup: Setup) => Input, build: (input: Input, setup: Setup) => Extension) {
+  const compartment = new Compartment();
+  const current = Facet.define<string, string | undefined>({ combine: (keys) => keys[0] });
+  const key = (setup: Setup) => JSON.stringify(pick(setup));
+  const content = (setup: Setup) => [current.of(key(setup)), build(pick(setup), setup)];
+  return {
+    initial: (setup: Setup) => compartment.of(content(setup)),
+    update: (state: EditorState, setup: Setup) =>
+      state.facet(current) === key(setup) ? [] : compartment.reconfigure(content(setup)),
+  };
+}
+
+const parts = [
+  part(({ scheme }) => scheme, editorTheme),
+  part(
+    ({ settings }) => settings.fontSize,
+    (size) => EditorView.editorAttributes.of({ style: `font-size: ${size}px` }),
+  ),
+  part(
+    ({ settings: { indentSize, useTabs } }) => ({ indentSize, useTabs }),
+    ({ indentSize, useTabs }) => [
+      EditorState.tabSize.of(indentSize),
+      indentUnit.of(useTabs ? '\t' : ' '.repeat(indentSize)),
+    ],
+  ),
+  part(
+    ({ settings }) => settings.showWhitespace,
+    (shown) => (shown ? highlightWhitespace() : []),
+  ),
+  part(
+    ({ settings: { wordWrap }, language }) =>
+      wordWrap === 'always' || (wordWrap === 'prose' && language.prose),
+    (wraps) => (wraps ? EditorView.lineWrapping : []),
+  ),
+  part(
+    ({ locked, readOnly }) => locked || readOnly,
+    (readOnly) => EditorState.readOnly.of(readOnly),
+  ),
+  part(
+    ({ name }) => name,
+    (name) => EditorView.contentAttributes.of({ 'aria-label': `Text of ${name}` }),
+  ),
+  part(
+    ({ language, code }) => ({ language, loaded: code !== null }),
+    ({ language }, { code }) => [
+      languageRow.of(language),
+      // In code, Backspace takes back a whole level of indentation.
+      code ? [code, keymap.of([{ key: 'Backspace', run: deleteCharBackward }])] : [],
+    ],
+  ),
+];
+
+export const configuration = (setup: Setup): Extension => parts.map(({ initial }) => initial(setup));
+
+/** The effects that bring `state` in line with `setup`. */
+export const reconfiguration = (state: EditorState, setup: Setup): StateEffect<unknown>[] =>
+  parts.flatMap(({ update }) => update(state, setup));
