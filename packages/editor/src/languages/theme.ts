@@ -36,7 +36,7 @@ export const roles = {
   number: {
     light: '#9A4200',
     dark: '#FFB07A',
-    tags: [tags.literal, tags.atom, tags.null, tags.unit, tags.labelName],
+    tags: [tags.literal, tags.atom, tags.null, tags.unit, tags.constant(tags.variableName), tags.labelName],
   },
   comment: { light: '#515F70', dark: '#96A0B0', tags: [tags.comment, tags.quote] },
   documentation: { light: '#43634F', dark: '#8FB09B', tags: [tags.docComment] },

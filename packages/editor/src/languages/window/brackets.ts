@@ -16,7 +16,7 @@ function realEnd(state: EditorState, { start, end }: MatchResult) {
   const outline = state.field(outlineField);
   const chunk = outline.chunkAt(state.selection.main.from);
   if (!end || end.from < chunk.to) return end;
-  const region = [...enclosing(chunk.last)].find(({ opener, body }) => opener < start.to && start.to <= body);
+  const region = [...enclosing(chunk.last)].find(({ head, body }) => head <= start.from && start.to <= body);
   const at = region && findEnd(outline, region, chunk.to, chunk.to + MAX_DISTANCE);
   if (!region || at === undefined || at === state.doc.length) return undefined;
   // Of a closing tag, only the name is marked.

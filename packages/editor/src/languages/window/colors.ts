@@ -12,25 +12,22 @@ import { highlighters } from '../theme';
 import type { Grammar } from './lexicon';
 import { mendProp } from './mend';
 import type { Chunk } from './outline';
-import { piecesOf } from './pieces';
+import { piecesOf, textBetween, type Piece } from './pieces';
 import { perObject, Recent } from './recent';
 import { grammarFacet, outlineField, parseChunk } from './syntax';
 
 type Range = { from: number; to: number };
-type Read = (from: number, to: number) => string;
 
 interface Span extends Range {
   classes: string;
 }
 
-const NODE_START = 200;
-
 const classesOf = perObject((tag: Tag) =>
   highlighters.flatMap((highlighter) => highlighter.style([tag]) ?? []).join(' '),
 );
 
-/** The classes of each character in a range of a tree. */
-export function paintTree(tree: Tree, read: Read, { from, to }: Range): string[] {
+/** The classes of each character in a range of the last of the pieces that a tree was parsed from. */
+export function paintTree(tree: Tree, pieces: readonly Piece[], { from, to }: Range): string[] {
   const painted = new Array<string>(to - from).fill('');
   const fill = (start: number, end: number, classes: string) =>
     painted.fill(classes, Math.max(0, start - from), Math.max(0, end - from));
@@ -43,14 +40,11 @@ export function paintTree(tree: Tree, read: Read, { from, to }: Range): string[]
       enter(node) {
         const mend = node.type.prop(mendProp);
         if (mend) {
-          // A node may come from a header far away. Its start, which tells its kind, is put before the rest.
-          const start = node.from + offset;
-          const skipped = Math.max(0, from - start - 2 * NODE_START);
+          // The node may start in a header far away, so offsets in its text are counted back from its end.
           const end = Math.min(node.to + offset, to);
-          const text = skipped
-            ? read(start, start + NODE_START) + read(from - NODE_START, end)
-            : read(start, end);
-          mend(text, (a, b, tag) => fill(start + skipped + a, start + skipped + b, classesOf(tag)), node);
+          const text = textBetween(pieces, node.from + offset, end);
+          const start = end - text.length;
+          mend(text, (a, b, tag) => fill(start + a, start + b, classesOf(tag)), node);
         }
         const mounted = node.tree?.prop(NodeProp.mounted);
         if (mounted?.overlay) mendTree(mounted.tree, offset + node.from + mounted.overlay[0]!.from);
@@ -71,8 +65,7 @@ function spansOf(state: EditorState, chunk: Chunk): Span[] {
   const key = [grammar.revision?.count, ...place, ...pieces.map(({ text }) => text)].join('\0');
   return paintedChunks(grammar).get(key, () => {
     const spans: Span[] = [];
-    const read: Read = (from, to) => state.doc.sliceString(from, to);
-    paintTree(parseChunk(state, chunk).tree, read, chunk).forEach((classes, pos) => {
+    paintTree(parseChunk(state, chunk).tree, pieces, chunk).forEach((classes, pos) => {
       const last = spans.at(-1);
       if (last?.to === pos && last.classes === classes) last.to++;
       else if (classes) spans.push({ from: pos, to: pos + 1, classes });

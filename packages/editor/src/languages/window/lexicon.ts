@@ -25,6 +25,8 @@ export interface Grammar {
   /** Parses chunks, and supplies indentation and language data. Wrap a stream parser with `streamGrammar`. */
   language: Language;
   lexicon: Mode;
+  /** Parses the language's Markdown fences, where that differs. */
+  quoted?: Language;
   /** Key bindings, input handlers and services. Folding comes from the lexicon, not from here. */
   support?: Extension;
   /** Changes whenever the same text would parse differently, as when a nested grammar has loaded. */

@@ -27,7 +27,11 @@ export function piecesOf(doc: Text, chunk: Chunk): Piece[] {
     const previous = ranges.at(-1);
     if (!previous) ranges.push({ from: from < MIN_GAP ? 0 : from, to });
     else if (from - previous.to < MIN_GAP) previous.to = to;
-    else ranges.push({ from: isLineStart(from) && !isLineStart(previous.to) ? from - 1 : from, to });
+    else {
+      // Lines stay lines across the gap.
+      if (isLineStart(previous.to + 1)) previous.to++;
+      ranges.push({ from: isLineStart(from) && !isLineStart(previous.to) ? from - 1 : from, to });
+    }
   }
   const closers =
     chunk.to < doc.length ? [...enclosing(chunk.last)].map(({ closer }) => closer).join('') : '';
@@ -61,17 +65,24 @@ class PieceInput implements Input {
   chunk(pos: number): string {
     const piece = this.pieces.find((candidate) => endOf(candidate) > pos);
     if (!piece) return '';
-    return piece.from > pos ? '\n' : piece.text.slice(pos - piece.from);
+    if (piece.from > pos) return '\n';
+    // Markdown's parser joins a line across a gap only if it sees the line go on past its range.
+    return piece.text.slice(pos - piece.from) + (piece === this.pieces.at(-1) ? '' : ' ');
   }
 
   read(from: number, to: number): string {
-    let result = '';
-    for (const piece of this.pieces) {
-      if (piece.from >= to) break;
-      result += piece.text.slice(Math.max(0, from - piece.from), to - piece.from);
-    }
-    return result;
+    return textBetween(this.pieces, from, to);
   }
+}
+
+/** The pieces' text between two positions, without the gaps. */
+export function textBetween(pieces: readonly Piece[], from: number, to: number): string {
+  let result = '';
+  for (const piece of pieces) {
+    if (piece.from >= to) break;
+    result += piece.text.slice(Math.max(0, from - piece.from), to - piece.from);
+  }
+  return result;
 }
 
 function endOf({ from, text }: Piece): number {

@@ -1,0 +1,58 @@
+import { Language, type LRLanguage } from '@codemirror/language';
+import type { NodePropSource, Parser } from '@lezer/common';
+import { tags, type Tag } from '@lezer/highlight';
+import { mendProp, retag, type Mend } from '../window/mend';
+import { masked } from '../window/parsers';
+
+interface Changes {
+  /** By node name. */
+  mends?: Record<string, Mend>;
+  props?: NodePropSource[];
+  /** Rewrites text that the grammar would misread, keeping its length. */
+  mask?: (text: string) => string;
+  /** Syntax that the grammar does not know. It is shown spaces in its place, and `paint` colours it. */
+  unknown?: { pattern: RegExp; except?: RegExp; paint: Mend };
+}
+
+/** A stock language with its gaps mended. */
+export function adapt(stock: LRLanguage, { mends = {}, props = [], mask, unknown }: Changes): Language {
+  const { hide, reveal } = unknown ? hiding(unknown) : {};
+  const language = stock.configure({
+    props: [mendProp.add(reveal ? { ...mends, [stock.parser.topNode.name]: reveal } : mends), ...props],
+  });
+  const parser = [mask, hide].reduce<Parser>(
+    (inner, step) => (step ? masked(inner, step) : inner),
+    language.parser,
+  );
+  return new Language(language.data, parser, [], language.name);
+}
+
+function hiding({ pattern, except = /(?!)/, paint }: NonNullable<Changes['unknown']>) {
+  const search = new RegExp(`(${pattern.source})|${except.source}`, 'gm');
+  const hide = (text: string) =>
+    text.replace(search, (token, found?: string) => (found ? found.replace(/[^\n]/g, ' ') : token));
+  const reveal: Mend = (text, paintRange, node) => {
+    for (const { 1: found, index } of text.matchAll(search)) {
+      if (found) paint(found, (from, to, tag) => paintRange(index + from, index + to, tag), node);
+    }
+  };
+  return { hide, reveal };
+}
+
+export const SLASH_COMMENT = /\/\/.*|\/\*[^]*?(?:\*\/|(?![^]))/;
+export const QUOTED = /"(?:[^"\\\n]|\\[^])*"?/;
+
+/** A pattern for any of several. */
+export function either(...patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join('|'));
+}
+
+const ESCAPE: [RegExp, Tag] = [
+  /\\(?:x[\da-fA-F]{1,2}|u\{[\da-fA-F_]+\}|u[\da-fA-F]{4}|U[\da-fA-F]{8}|[0-7]{1,3}|[^])/,
+  tags.escape,
+];
+
+export const escapes = retag(ESCAPE);
+
+/** For comment nodes: `/**`, `/*!`, `///` and `//!` start documentation. */
+export const docComments = retag([/^\/(?:\*(?:\*(?![*/])|!)|\/(?:\/(?!\/)|!))[^]*/, tags.docComment]);

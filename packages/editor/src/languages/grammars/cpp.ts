@@ -1,0 +1,87 @@
+import { cppLanguage } from '@codemirror/lang-cpp';
+import { styleTags, tags, type Tag } from '@lezer/highlight';
+import { Braces, slashComments } from '../lexicons/braces';
+import { closeBefore, delimited, literalMode, match, Mode, on, type Grammar } from '../window/lexicon';
+import { rename, retag, words } from '../window/mend';
+import { adapt, docComments, either, escapes, QUOTED, SLASH_COMMENT } from './adapt';
+
+const CHARACTER = /(?<!\b\d[\w']*)'(?:[^'\\\n]|\\.)+'/;
+
+const RAW_STRING = /R"(?<fence>[^\s()\\]{0,16})\([^]*?\)\k<fence>"/;
+const DIRECTIVE = new RegExp(
+  String.raw`^[ \t]*#(?:${either(SLASH_COMMENT, QUOTED, CHARACTER).source}|\\\n|.)*`,
+);
+
+const rawString = literalMode(')', { multiline: true });
+const literals = [
+  ...slashComments,
+  match('"', /(?<=\b(?:u8|[uUL])?R)"[^\s()\\]{0,16}\(/, (scan) =>
+    scan.open(rawString, `)${scan.text.slice(scan.start + 1, scan.end - 1)}"`),
+  ),
+  delimited('"', '"', { escape: '\\' }),
+  match("'", CHARACTER),
+];
+const directive = new Mode(() => [...literals, on('\\\n'), on('\n', closeBefore)], { comment: true });
+
+const { root } = new Braces(({ caseLabel }) => [
+  ...literals,
+  match('#', /(?<=^[ \t]*)#/m, (scan) => scan.open(directive)),
+  caseLabel,
+]);
+
+const TYPES = 'void char short int long float double signed unsigned bool _Bool _Complex wchar_t';
+const C_KEYWORDS = `auto break case const continue default do else enum extern for goto if inline register restrict
+  return sizeof static struct switch typedef union volatile while asm typeof alignas alignof constexpr
+  static_assert thread_local _Alignas _Alignof _Atomic _Generic _Noreturn _Static_assert _Thread_local`;
+const CPP_ONLY = `catch class concept consteval constinit co_await co_return co_yield const_cast decltype delete
+  dynamic_cast explicit export friend mutable namespace new noexcept operator private protected public
+  reinterpret_cast requires static_cast template this throw try typeid typename using virtual`;
+
+function language(keywords: string, mask?: (text: string) => string) {
+  const keyword: [string, Tag] = [keywords, tags.keyword];
+  const names = rename(keyword, [TYPES, tags.standard(tags.typeName)]);
+  return adapt(cppLanguage, {
+    mask,
+    mends: {
+      'LineComment BlockComment': docComments,
+      CharLiteral: escapes,
+      'Identifier TypeIdentifier FieldIdentifier NamespaceIdentifier': names,
+    },
+    // The grammar takes directives only between statements, and loses its place in a comment inside one.
+    unknown: {
+      pattern: DIRECTIVE,
+      except: either(SLASH_COMMENT, RAW_STRING, QUOTED, CHARACTER),
+      paint: retag(
+        [SLASH_COMMENT, tags.comment],
+        [either(QUOTED, CHARACTER, /<(?<=(?:include\w*|import|embed)[ \t(]*<)[^>\n]*>/), tags.string],
+        [/^[ \t]*#[ \t]*\w*|\bdefined\b/, tags.processingInstruction],
+        [/(?<![\w.])\.?\d(?:[eEpP][-+]|[\w.'])*/, tags.number],
+        [/\w(?<=^[ \t]*#[ \t]*(?:define|undef|ifn?def)[ \t]+\w)\w*/, tags.macroName],
+        [words(keywords), tags.keyword],
+        [words(String.raw`${TYPES} \w+_t`), tags.typeName],
+        [/\w+(?=\()/, tags.function(tags.variableName)],
+        [/\w+/, tags.variableName],
+        [/\S/, tags.operator],
+      ),
+    },
+    props: [
+      styleTags({
+        'FunctionDeclarator/FieldIdentifier FunctionDeclarator/ScopedIdentifier/Identifier': tags.function(
+          tags.definition(tags.variableName),
+        ),
+        MacroName: tags.macroName,
+        AttributeName: tags.annotation,
+      }),
+    ],
+  });
+}
+
+const CPP_WORD = new RegExp(words(CPP_ONLY), 'g');
+
+export const cpp: Grammar = { language: language(`${C_KEYWORDS} ${CPP_ONLY}`), lexicon: root };
+
+/** The C++ grammar, to which the words that only C++ reserves are shown as plain names. */
+export const c: Grammar = {
+  language: language(C_KEYWORDS, (text) => text.replace(CPP_WORD, (word) => `${word.slice(0, -1)}_`)),
+  lexicon: root,
+};

@@ -1,0 +1,40 @@
+import { goLanguage } from '@codemirror/lang-go';
+import { styleTags, tags } from '@lezer/highlight';
+import { Braces, slashComments } from '../lexicons/braces';
+import { delimited, match, on, type Grammar } from '../window/lexicon';
+import { rename } from '../window/mend';
+import { adapt, escapes } from './adapt';
+
+const { root } = new Braces((braces) => [
+  ...slashComments,
+  delimited('"', '"', { escape: '\\' }),
+  delimited("'", "'", { escape: '\\' }),
+  delimited('`', '`', { multiline: true }),
+  // Semicolons that are written out divide the clauses of `for` and `if`.
+  on(';'),
+  braces.caseLabel,
+  match('\n', /(?<=[\w)\]}"'`]|\+\+|--)\n/, (scan) => {
+    if (scan.region.mode === braces.list) scan.close();
+    scan.endStatement();
+  }),
+]);
+
+export const go: Grammar = {
+  language: adapt(goLanguage, {
+    mends: {
+      'String Rune': (text, paint, node) => text.startsWith('`') || escapes(text, paint, node),
+      VariableName: rename(['iota', tags.atom]),
+    },
+    props: [
+      styleTags({
+        'MethodDecl/FieldName MethodElem/FieldName CallExpr/SelectorExpr/FieldName': tags.function(
+          tags.propertyName,
+        ),
+        'make new': tags.function(tags.variableName),
+        default: tags.controlKeyword,
+        '"*"': tags.operator,
+      }),
+    ],
+  }),
+  lexicon: root,
+};

@@ -1,0 +1,131 @@
+import {
+  autoCloseTags,
+  javascriptLanguage,
+  jsxLanguage,
+  tsxLanguage,
+  typescriptLanguage,
+} from '@codemirror/lang-javascript';
+import type { LRLanguage } from '@codemirror/language';
+import { styleTags, tags } from '@lezer/highlight';
+import { Braces, GAP, slashComments } from '../lexicons/braces';
+import { closeBefore, delimited, endStatement, match, Mode, on } from '../window/lexicon';
+import type { Grammar, Rule, Scanner } from '../window/lexicon';
+import { rename, retag } from '../window/mend';
+import { adapt, docComments, either, SLASH_COMMENT } from './adapt';
+
+/** What comes before a `/` or `<` that starts a value, and is not an operator. */
+const BEFORE_VALUE = String.raw`(?<=(?:^|[(,=:[&|?{};*%>~^]|[^+]\+|[^-]-|(?<![\w)\]])!|\*\/|\/\/.*\n|(?<![\w$.])(?:return|typeof|case|else|in|of|void|throw|yield|await|default)|\b(?:if|while)\s?\([^()\n]*\))\s*)`;
+const REGEXP = new RegExp(String.raw`${BEFORE_VALUE}\/(?:[^\\/[\n]|\\.|\[(?:[^\\\]\n]|\\.)*\])+\/`);
+const ELEMENT = new RegExp(
+  String.raw`(?=<(?!\w+(?:,|\s+extends\s|\s*=|>\())[A-Za-z_$>])${BEFORE_VALUE}<[\w$.:-]*`,
+);
+
+/** A line break that ends a statement with no semicolon. */
+const IMPLIED_SEMICOLON = new RegExp(
+  String.raw`(?<=[\w)\]'"\x60])(?<!^[ \t}]*(?:if|for|while|else|do|@\w+)\b.*|\b(?:extends|implements|const|let|var))` +
+    String.raw`\n(?=${GAP}(?!(?:else|extends|implements|instanceof|in|as|satisfies|from)\b)[\w$@])`,
+  'm',
+);
+
+function tokens(braces: Braces): Rule[] {
+  return [
+    ...slashComments,
+    match('/', REGEXP),
+    delimited('"', '"', { escape: '\\' }),
+    delimited("'", "'", { escape: '\\' }),
+    delimited('`', '`', {
+      escape: '\\',
+      multiline: true,
+      rules: () => [on('${', (scan) => scan.open(braces.block, '}'))],
+    }),
+    match('\n', IMPLIED_SEMICOLON, (scan) => braces.finish(scan)),
+  ];
+}
+
+function elements(braces: Braces): Rule {
+  const openTag = (scan: Scanner) => scan.open(tag, '/>', scan.text.slice(scan.start + 1, scan.end));
+  const expression = on('{', (scan) => scan.open(braces.block, '}'));
+  const closeElement = (scan: Scanner) => {
+    scan.close();
+    if (scan.region.mode === children) scan.endStatement();
+  };
+  const tag: Mode = new Mode(
+    () => [
+      ...slashComments,
+      expression,
+      delimited('"', '"', { multiline: true }),
+      delimited("'", "'", { multiline: true }),
+      match('<', /<[^<>\n]*(?:<[^<>\n]*>[^<>\n]*)*>/),
+      on('/>', closeElement),
+      on('>', (scan) => {
+        const { label } = scan.region;
+        scan.close();
+        scan.open(children, `</${label}>`);
+      }),
+      match(';)', /./, closeBefore),
+    ],
+    { fold: 'inside' },
+  );
+  const children: Mode = new Mode(
+    () => [
+      expression,
+      match('<', /<\/[^<>]*>/, closeElement),
+      match('<', /<[\w$.:-]*/, openTag),
+      on('\n', endStatement),
+      // Text cannot hold a brace, so the element was left open.
+      on('}', closeBefore),
+    ],
+    { fold: 'inside' },
+  );
+  return match('<', ELEMENT, openTag);
+}
+
+export const script = new Braces(tokens);
+const scriptWithElements = new Braces((braces) => [...tokens(braces), elements(braces)]);
+
+const NEWER_SYNTAX = either(
+  /(?:with|assert)(?<=(?:from|import)\s*["'][^"'\n]*["']\s*\w+)\s*\{[^{}]*\}/,
+  /type(?<=export\s+type)(?=\s*\*)/,
+  /type(?=\s+\w)(?<=export\s*\{(?:[^{}]*,)?\s*type)/,
+  /(?<==> )(?:asserts )?\w+ is(?= )/,
+);
+
+function mended(stock: LRLanguage) {
+  return adapt(stock, {
+    unknown: {
+      pattern: NEWER_SYNTAX,
+      except: SLASH_COMMENT,
+      paint: retag(
+        [/^(?:with|asserts?|type)\b|\bis$/, tags.keyword],
+        [/"[^"]*"|'[^']*'/, tags.string],
+        [/\w+(?=:)/, tags.propertyName],
+      ),
+    },
+    mends: {
+      BlockComment: docComments,
+      VariableName: rename(['undefined NaN Infinity', tags.atom]),
+    },
+    props: [
+      styleTags({
+        'MethodDeclaration/PropertyDefinition MethodType/PropertyDefinition': tags.function(
+          tags.definition(tags.propertyName),
+        ),
+        'Decorator/VariableName Decorator/CallExpression/VariableName Decorator/"@"': tags.annotation,
+        'super accessor': tags.keyword,
+        TemplateType: tags.special(tags.string),
+      }),
+    ],
+  });
+}
+
+/** The language of a page's scripts. */
+export const pageScript = mended(javascriptLanguage);
+
+/** Also for `.js` files, which often hold JSX. */
+export const jsx: Grammar = {
+  language: mended(jsxLanguage),
+  lexicon: scriptWithElements.root,
+  support: autoCloseTags,
+};
+export const tsx: Grammar = { ...jsx, language: mended(tsxLanguage) };
+export const typescript: Grammar = { language: mended(typescriptLanguage), lexicon: script.root };

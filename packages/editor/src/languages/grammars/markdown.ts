@@ -1,0 +1,69 @@
+import { markdown as stockMarkdown, markdownKeymap, markdownLanguage } from '@codemirror/lang-markdown';
+import { yamlFrontmatter } from '@codemirror/lang-yaml';
+import { LanguageSupport, type Language } from '@codemirror/language';
+import { Prec } from '@codemirror/state';
+import { keymap } from '@codemirror/view';
+import { styleTags, tags } from '@lezer/highlight';
+import { builtInLanguages, type GrammarId } from '@tabbed/core';
+import { markdownLexicon } from '../lexicons/markdown';
+import type { Grammar } from '../window/lexicon';
+import { htmlLanguage } from './html';
+
+const ALIASES: Record<string, GrammarId> = { golang: 'go', console: 'shell', json5: 'json' };
+
+function grammarNamed(info: string): GrammarId | undefined {
+  const name = /[\w+]+/.exec(info.toLowerCase())?.[0] ?? '';
+  const { grammar } =
+    builtInLanguages.find(({ id, extensions, interpreters }) =>
+      [id, ...extensions, ...interpreters].includes(name),
+    ) ?? {};
+  if (typeof grammar === 'string') return grammar;
+  return Object.hasOwn(ALIASES, name) ? ALIASES[name] : undefined;
+}
+
+/** A fence's grammar is loaded when the fence is first parsed, and the fence is coloured when that is done. */
+export function markdown(load: (id: GrammarId) => Promise<Grammar>): Grammar {
+  const nested = new Map<GrammarId, Language | null>();
+  const listeners = new Set<() => void>();
+  const revision = {
+    count: 0,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+
+  async function loadNested(id: GrammarId) {
+    nested.set(id, null);
+    const { language, quoted } = await load(id);
+    nested.set(id, quoted ?? language);
+    revision.count++;
+    for (const listener of listeners) listener();
+  }
+
+  const content = stockMarkdown({
+    base: markdownLanguage,
+    htmlTagLanguage: new LanguageSupport(htmlLanguage(false)),
+    extensions: {
+      props: [
+        styleTags({
+          CodeText: tags.content,
+          HeaderMark: tags.heading,
+          ListMark: tags.keyword,
+          'QuoteMark LinkMark EmphasisMark CodeMark StrikethroughMark TableDelimiter': tags.punctuation,
+        }),
+      ],
+    },
+    codeLanguages(info) {
+      const id = grammarNamed(info);
+      if (id && !nested.has(id)) void loadNested(id);
+      return (id && nested.get(id)) ?? null;
+    },
+  });
+  return {
+    language: yamlFrontmatter({ content }).language,
+    lexicon: markdownLexicon,
+    support: Prec.high(keymap.of(markdownKeymap)),
+    revision,
+  };
+}

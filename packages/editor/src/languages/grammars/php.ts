@@ -1,0 +1,105 @@
+import { autoCloseTags } from '@codemirror/lang-html';
+import { php as stockPhp } from '@codemirror/lang-php';
+import { Language, type LRLanguage } from '@codemirror/language';
+import { styleTags, tags } from '@lezer/highlight';
+import { Braces } from '../lexicons/braces';
+import { markup } from '../lexicons/markup';
+import {
+  blockComment,
+  close,
+  closeBefore,
+  delimited,
+  endStatement,
+  match,
+  Mode,
+  on,
+} from '../window/lexicon';
+import type { Grammar, Scanner } from '../window/lexicon';
+import { rename } from '../window/mend';
+import { PieceParser } from '../window/parsers';
+import { startParse } from '../window/pieces';
+import { adapt, docComments } from './adapt';
+import { htmlFacts, htmlLanguage } from './html';
+
+const OPEN_TAG = /<\?(?:php\s?|=|(?!xml))/i;
+
+const comment = new Mode(() => [on('\n', closeBefore), on('?>', closeBefore)], { comment: true });
+
+const heredoc = new Mode(
+  () => [
+    match('\n', /\n[ \t]*\w+/, (scan) => {
+      if (scan.text.slice(scan.start, scan.end).trim() === scan.region.label) scan.close();
+    }),
+  ],
+  { fold: 'lines' },
+);
+
+/** HTML between two parts of one PHP block. */
+const interlude = new Mode(
+  () => [match('<', OPEN_TAG, close), match('\n', /\n(?=\s*<[a-z])/, endStatement)],
+  {
+    reluctant: true,
+  },
+);
+
+function leaveCode(scan: Scanner) {
+  if (scan.region.mode === braces.list) scan.close();
+  if (scan.region.mode === braces.root) scan.close();
+  else scan.open(interlude, '<?php ');
+}
+
+const braces: Braces = new Braces(({ caseLabel }) => [
+  match('/#', /\/\/|#(?!\[)/, (scan) => scan.open(comment)),
+  blockComment('/*', '*/'),
+  delimited("'", "'", { escape: '\\', multiline: true }),
+  delimited('"', '"', { escape: '\\', multiline: true, rules: () => [match('{', /\{\$[^{}\n]*\}/)] }),
+  delimited('`', '`', { escape: '\\', multiline: true }),
+  match('<', /<<<[ \t]*(["']?)\w+\1(?=\n)/, (scan) => {
+    const word = scan.text.slice(scan.start, scan.end).replace(/\W/g, '');
+    scan.open(heredoc, `\n${word};`, word);
+  }),
+  on('?>', leaveCode),
+  caseLabel,
+]);
+
+function language(plain: boolean): Language {
+  return adapt(stockPhp({ plain, baseLanguage: htmlLanguage(false) }).language as LRLanguage, {
+    mends: {
+      BlockComment: docComments,
+      VariableName: rename(['$this', tags.self]),
+      Name: rename(['self parent static exit die isset empty', tags.keyword]),
+    },
+    props: [
+      styleTags({
+        HeredocString: tags.string,
+        EscapeSequence: tags.escape,
+        VariableName: tags.special(tags.variableName),
+        readonly: tags.modifier,
+        'Attribute/Name': tags.annotation,
+        'UseClause/QualifiedName/Name NamespaceDefinition/QualifiedName/Name': tags.namespace,
+        'NewExpression/Name ScopedExpression/Name BaseClause/Name ClassInterfaceClause/Name': tags.className,
+        'InterfaceDeclaration/Name TraitDeclaration/Name EnumDeclaration/Name': tags.definition(
+          tags.className,
+        ),
+      }),
+    ],
+  });
+}
+
+const [template, program] = [language(false), language(true)];
+
+export const php: Grammar = {
+  language: template,
+  lexicon: markup({
+    ...htmlFacts,
+    everywhere: () => [match('<', OPEN_TAG, (scan) => scan.open(braces.root, '?>'))],
+  }),
+  support: autoCloseTags,
+  // Quoted PHP often has no opening tag.
+  quoted: new Language(
+    template.data,
+    new PieceParser((pieces) =>
+      startParse((pieces.some(({ text }) => text.includes('<?')) ? template : program).parser, pieces),
+    ),
+  ),
+};

@@ -1,0 +1,17 @@
+import { autoCloseTags, xmlLanguage } from '@codemirror/lang-xml';
+import { styleTags, tags } from '@lezer/highlight';
+import { markup } from '../lexicons/markup';
+import type { Grammar } from '../window/lexicon';
+import { retag } from '../window/mend';
+import { adapt } from './adapt';
+
+export const xml: Grammar = {
+  language: adapt(xmlLanguage, {
+    mends: {
+      'DoctypeDecl ProcessingInst': retag([/<!--[^]*?-->/, tags.comment], [/"[^"]*"|'[^']*'/, tags.string]),
+    },
+    props: [styleTags({ 'EntityReference CharacterReference': tags.escape, Cdata: tags.string })],
+  }),
+  lexicon: markup({}),
+  support: autoCloseTags,
+};

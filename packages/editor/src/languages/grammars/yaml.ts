@@ -1,0 +1,83 @@
+import { yamlLanguage } from '@codemirror/lang-yaml';
+import { styleTags, tags } from '@lezer/highlight';
+import { columnAt, indentAt, lineBreaks, nextCodeLine } from '../lexicons/lines';
+import { close, delimited, endStatement, lineComment, match, Mode, on } from '../window/lexicon';
+import type { Grammar, Rule, Scanner } from '../window/lexicon';
+import { adapt, escapes } from './adapt';
+
+/** Quotes and brackets mean something only where a value starts. */
+const VALUE_START = String.raw`(?<=(?:^[ \t-]*|:[ \t]+)(?:[&!]\S+ +)*)`;
+const DASH = /[ \t]*-(?:\s|$)/y;
+const AFTER_KEY = /(?<=:(?: +[&!]\S+)*(?:[ \t]+#.*)?[ \t]*)/y;
+const ON_ITEM_LINE = /(?<=^[ \t]*- .*)/my;
+
+const comment: Rule = { ...lineComment('#'), token: /(?<!\S)#/y };
+
+function values(start: string): Rule[] {
+  const rules = [
+    delimited('"', '"', { escape: '\\', multiline: true }),
+    delimited("'", "'", { multiline: true, rules: () => [on("''")] }),
+    on('[', (scan) => scan.open(flow, ']')),
+    on('{', (scan) => scan.open(flow, '}')),
+  ];
+  return [comment, ...rules.map((rule) => ({ ...rule, token: new RegExp(`${start}.`, 'my') }))];
+}
+
+const flow: Mode = new Mode(
+  () => [...values(String.raw`(?<=[\s,:[{])`), on(']', close), on('}', close), on(',', endStatement)],
+  { fold: 'inside' },
+);
+
+function isAt(pattern: RegExp, { text, start }: Scanner): boolean {
+  pattern.lastIndex = start;
+  return pattern.test(text);
+}
+
+/** A label is the column where a block's lines start. A sequence in its key's own column counts half more. */
+function enterLine(scan: Scanner) {
+  const { region } = scan;
+  const indent = indentAt(scan, scan.end);
+  const deepest = indent + (scan.followedBy(DASH) ? 0.5 : 0);
+  while (Number(scan.region.label) > deepest) scan.close();
+  const level = scan.region === region && isAt(AFTER_KEY, scan) ? deepest : indent;
+  if (level <= Number(scan.region.label)) return scan.endStatement();
+  scan.open(isAt(ON_ITEM_LINE, scan) ? firstOfItem : block, '', level);
+}
+
+/** The header takes in the scalar's first line, which sets its indentation. */
+function enterScalar(scan: Scanner) {
+  const indent = indentAt(scan, scan.text.lastIndexOf('\n', scan.end - 1) + 1);
+  const afterDash = /- +$/.test(scan.text.slice(Math.max(0, scan.start - 9), scan.start));
+  if (indent + (afterDash ? 2 : 0) > Number(scan.region.label)) scan.open(scalar, '', indent);
+  else scan.end = scan.start + 1;
+}
+
+const nodes = (): Rule[] => [
+  ...values(VALUE_START),
+  match('-', /(?<=^[ \t-]*)- +(?=\S)/m, (scan) => scan.open(block, '', columnAt(scan, scan.end))),
+  match(
+    '|>',
+    new RegExp(String.raw`${VALUE_START}.[-+\d]{0,2}(?:[ \t]+#.*)?[ \t]*\n\s*\S.*`, 'm'),
+    enterScalar,
+  ),
+  nextCodeLine(enterLine),
+];
+const block = new Mode(nodes, { fold: 'lines' });
+/** The item that starts on the same line folds in its place. */
+const firstOfItem = new Mode(nodes);
+const scalar = new Mode(
+  () => [
+    lineBreaks((scan) =>
+      indentAt(scan, scan.end) < Number(scan.region.label) ? scan.closeBefore() : scan.endStatement(),
+    ),
+  ],
+  { fold: 'lines' },
+);
+
+export const yaml: Grammar = {
+  language: adapt(yamlLanguage, {
+    mends: { QuotedLiteral: (text, paint, node) => text.startsWith('"') && escapes(text, paint, node) },
+    props: [styleTags({ 'Literal BlockLiteralContent': tags.string, BlockLiteralHeader: tags.keyword })],
+  }),
+  lexicon: new Mode(nodes),
+};
