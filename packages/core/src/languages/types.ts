@@ -43,3 +43,9 @@ export interface Language {
   /** Prose wraps at the window's edge by default. */
   prose: boolean;
 }
+
+/** A language read from a definition file, and what the file asked for that could not be kept. */
+export interface ImportedDefinition {
+  language: Language;
+  leftOut: string[];
+}

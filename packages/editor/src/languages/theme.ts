@@ -2,6 +2,7 @@ import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import { classHighlighter, tagHighlighter, tags, type Highlighter, type Tag } from '@lezer/highlight';
 import { editorColors, type ColorScheme } from '@tabbed/core';
+import { importedHighlighter } from './imported/tags';
 
 interface Role extends Record<ColorScheme, string> {
   tags: readonly Tag[];
@@ -55,6 +56,7 @@ const roleList: [string, Role][] = Object.entries(roles);
 
 export const highlighters: readonly Highlighter[] = [
   classHighlighter,
+  importedHighlighter,
   tagHighlighter([
     ...roleList.map(([name, role]) => ({ tag: role.tags, class: `syn-${name}` })),
     { tag: tags.strikethrough, class: 'syn-struck' },

@@ -53,8 +53,8 @@ export interface Region {
 export interface Scanner {
   /** The text around the token: at least 200 characters before it and 1,000 after, where there are any. */
   readonly text: string;
-  /** The token's place in `text`. An action may move `end` forward to consume more. */
-  readonly start: number;
+  /** The token's place in `text`. An action may move `end` forward to consume more, and `start` within that. */
+  start: number;
   end: number;
   /** The innermost open region. The root has no parent and never closes. */
   readonly region: Region;

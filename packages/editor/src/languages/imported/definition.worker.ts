@@ -1,0 +1,4 @@
+import { serve } from '../../workers/serve';
+import { readDefinitions } from './udl';
+
+serve(readDefinitions);

@@ -1,0 +1,128 @@
+// Gives the window mechanism its lexical facts by running the lexer itself, so the two can't disagree.
+import { Mode, NON_ASCII, type Region, type Scanner } from '../window/lexicon';
+import { enclosing } from '../window/outline';
+import { perObject, Recent } from '../window/recent';
+import type { Lexer, LexerState } from './lexer';
+import { endedBy, MAX_NESTING, type Nest } from './nesting';
+import { readLine, type Step } from './read';
+
+const ANY_CHARACTER = String.fromCharCode(...Array(NON_ASCII + 1).keys());
+
+/** A long line is read in parts of about this length, between which a chunk may end. */
+const PART_LENGTH = 500;
+
+/** The mechanism replays a header of limited length. Past this, a string's opener stands for its statement. */
+const LONG_STATEMENT = 1000;
+
+interface Cursor<State> {
+  state: State;
+  /** The state at the start of the line, if a statement started there. */
+  rest: State | null;
+}
+
+function sameState<State extends LexerState>(a: State, b: State): boolean {
+  for (const key in a) {
+    if (a[key] !== b[key] && JSON.stringify(a[key]) !== JSON.stringify(b[key])) return false;
+  }
+  return true;
+}
+
+/** A region's label is the lexer's state after its opener. */
+export class LexerFacts<State extends LexerState> {
+  readonly root = this.mode();
+  private readonly nests = new Map<Mode, Nest>();
+
+  constructor(readonly lexer: Lexer<State>) {}
+
+  /** The state that a chunk inside `region` starts in. */
+  resume({ label }: Region, atLineStart: boolean): State {
+    const state: State = label ? JSON.parse(String(label)) : this.lexer.start();
+    if (atLineStart) this.lexer.endLine(state, ' ');
+    state.edges = undefined;
+    return state;
+  }
+
+  nestOf(region: Region): Nest {
+    return this.nests.get(region.mode)!;
+  }
+
+  private readonly modeOf = perObject((nest: Nest) => {
+    const mode = this.mode(nest);
+    this.nests.set(mode, nest);
+    return mode;
+  });
+
+  /** A scanner reads one chunk, so this lasts no longer than that. */
+  private readonly cursorOf = perObject(({ region, start, text }: Scanner): Cursor<State> => {
+    const atLineStart = start === 0 || text[start - 1] === '\n';
+    return { state: this.resume(region, atLineStart), rest: atLineStart ? this.restOf(region) : null };
+  });
+
+  /** A statement ends with a line that leaves the lexer as the region's header alone would. */
+  private readonly restOf = perObject((region: Region) =>
+    this.rests.get(region.label, () => this.resume(region, true)),
+  );
+  private readonly rests = new Recent<Region['label'], State>(100);
+
+  private mode(nest?: Nest): Mode {
+    return new Mode(() => [{ first: ANY_CHARACTER, token: '', action: (scan) => this.read(scan) }], {
+      fold: nest?.folds ? 'lines' : undefined,
+      spacer: nest && this.lexer.spacer,
+    });
+  }
+
+  private read(scan: Scanner): void {
+    const { text, start } = scan;
+    const cursor = this.cursorOf(scan);
+    const from = start === 0 ? 0 : text.lastIndexOf('\n', start - 1) + 1;
+    const lineBreak = text.indexOf('\n', start);
+    const line = text.slice(from, lineBreak < 0 ? undefined : lineBreak);
+    const limit = Math.min(start + PART_LENGTH, text.length) - from;
+    const { end, steps } = readLine(this.lexer, cursor.state, line, start - from, limit);
+    for (const step of steps) {
+      scan.start = from + step.from;
+      scan.end = from + step.to;
+      if (step.opens) {
+        cursor.rest = null;
+        this.open(scan, step);
+      } else if (this.close(scan, step) && cursor.rest && sameState(cursor.rest, this.restOf(scan.region))) {
+        // What opens next, as after `else`, needs no more of a header than this line.
+        endStatementAt(scan, from);
+      }
+    }
+    scan.end = from + end;
+    cursor.rest = null;
+    if (end <= line.length) return;
+    const rest = this.restOf(scan.region);
+    if (!sameState(cursor.state, rest)) return;
+    // Sharing its parts makes the next comparison one of identity.
+    cursor.state = { ...rest };
+    cursor.rest = rest;
+    scan.endStatement();
+  }
+
+  private open(scan: Scanner, { nest, state }: Step<State>): void {
+    // Unclosed blocks must leave room for the strings and comments that colours depend on.
+    if (nest.rank === 0 && scan.region.depth >= MAX_NESTING) return;
+    if (nest.lines === 'verbatim' && scan.statementLength > LONG_STATEMENT && scan.text[scan.start] !== '\n')
+      endStatementAt(scan, scan.start);
+    scan.open(this.modeOf(nest), '', JSON.stringify(state));
+  }
+
+  private close(scan: Scanner, { nest }: Step<State>): boolean {
+    const count = endedBy(nest, this.openNests(scan.region));
+    for (let left = count; left > 0; left--) scan.close();
+    return count > 0;
+  }
+
+  private *openNests(innermost: Region): Generator<Nest> {
+    for (const region of enclosing(innermost)) yield this.nestOf(region);
+  }
+}
+
+function endStatementAt(scan: Scanner, pos: number): void {
+  const { end } = scan;
+  scan.end = pos;
+  scan.endStatement();
+  scan.end = end;
+}
