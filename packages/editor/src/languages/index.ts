@@ -31,6 +31,10 @@ function commentTokens({ lineComment, blockComment }: Language): Extension {
  */
 export async function loadLanguage(language: Language): Promise<Extension> {
   const { grammar } = language;
-  if (typeof grammar !== 'string') return [];
-  return [windowed(await loadGrammar(grammar)), commentTokens(language), typing];
+  if (!grammar) return [];
+  const loaded =
+    typeof grammar === 'string'
+      ? await loadGrammar(grammar)
+      : (await import('./imported')).importedGrammar(grammar);
+  return [windowed(loaded), commentTokens(language), typing];
 }

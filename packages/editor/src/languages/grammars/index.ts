@@ -1,7 +1,7 @@
 import type { GrammarId } from '@tabbed/core';
 import type { Grammar } from '../window/lexicon';
 
-const loaders: Partial<Record<GrammarId, () => Promise<Grammar>>> = {
+const loaders: Record<GrammarId, () => Promise<Grammar>> = {
   javascript: async () => (await import('./javascript')).jsx,
   typescript: async () => (await import('./javascript')).typescript,
   jsx: async () => (await import('./javascript')).jsx,
@@ -20,12 +20,15 @@ const loaders: Partial<Record<GrammarId, () => Promise<Grammar>>> = {
   xml: async () => (await import('./xml')).xml,
   yaml: async () => (await import('./yaml')).yaml,
   markdown: async () => (await import('./markdown')).markdown(loadGrammar),
+  shell: async () => (await import('../shell')).grammar,
+  ini: async () => (await import('../ini')).grammar,
+  rc: async () => (await import('../rc')).grammar,
 };
 
 const loaded = new Map<GrammarId, Promise<Grammar>>();
 
 /** A grammar's module runs when it is first asked for. */
 export function loadGrammar(id: GrammarId): Promise<Grammar> {
-  if (!loaded.has(id)) loaded.set(id, (loaders[id] ?? loaders.c!)());
+  if (!loaded.has(id)) loaded.set(id, loaders[id]());
   return loaded.get(id)!;
 }

@@ -1,6 +1,9 @@
+import { toggleComment } from '@codemirror/commands';
+import { EditorState } from '@codemirror/state';
 import { editorColors } from '@tabbed/core';
 import fc from 'fast-check';
 import { importedGrammar } from '..';
+import { loadLanguage } from '../..';
 import { probe } from '../../stream/__tests__/probe';
 import { contrast, readable } from '../contrast';
 import { importedLexer } from '../lexer';
@@ -8,7 +11,7 @@ import { define } from './definition';
 
 function load(lists, more) {
   const { language } = define(lists, more);
-  return probe(importedGrammar(language.grammar, language), importedLexer(language.grammar));
+  return probe(importedGrammar(language.grammar), importedLexer(language.grammar));
 }
 
 const toyLists = {
@@ -87,10 +90,17 @@ describe('the structure of an imported language', () => {
     expect(toy.reindent(text)).toBe(text);
   });
 
-  it('toggles a line comment, or a block comment if there is no other', () => {
-    expect(toy.toggleComment('a')).toBe('// a');
-    expect(load({ Comments: '03(* 04*)' }).toggleComment('a')).toBe('(* a *)');
-    expect(load({}).toggleComment('a')).toBe('a');
+  it.each([
+    ['00// 03/* 04*/', '// a'],
+    ['03(* 04*)', '(* a *)'],
+    ['', 'a'],
+  ])('toggles a comment as the list %j allows', async (Comments, expected) => {
+    let state = EditorState.create({
+      doc: 'a',
+      extensions: await loadLanguage(define({ Comments }).language),
+    });
+    toggleComment({ state, dispatch: (tr) => (state = tr.state) });
+    expect(state.doc.toString()).toBe(expected);
   });
 });
 
