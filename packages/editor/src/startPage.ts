@@ -1,7 +1,7 @@
 import { messageOf, type AppMessage } from '@tabbed/core';
 import { documentRequests } from './documents/documentRequests';
 import { textRequests } from './documents/textRequests';
-import type { Host } from './host';
+import { unpack, type Host } from './host';
 import { Page, type Handlers } from './page';
 import { listenForChords } from './view/chords';
 import { viewRequests } from './view/viewRequests';
@@ -13,6 +13,7 @@ export function startPage(host: Host, root: HTMLElement): Page {
     ...textRequests(page),
     ...documentRequests(page),
     ...viewRequests(page),
+    readDefinitions: ({ file }) => page.workers.run('definition', unpack(file)),
     provideWorker: (answer) => page.workerSources.provide(answer),
   };
 

@@ -1,3 +1,5 @@
+import type { Chunk } from '../chunk';
+import type { ImportedDefinition } from '../languages';
 import type { DocumentEvents, DocumentRequests } from './documents';
 import type { TextRequests } from './text';
 import type { ViewEvents, ViewRequests } from './view';
@@ -14,6 +16,8 @@ export type PageRequests = TextRequests & DocumentRequests & ViewRequests & Work
 export type PageEvents = DocumentEvents & ViewEvents & LifeEvents;
 
 interface WorkerRequests {
+  /** The languages in a Notepad++ definition file. Fails, naming the element, unless all are sound. */
+  readDefinitions(params: { file: Chunk }): ImportedDefinition[];
   /** Answers `needsWorker`. */
   provideWorker(params: { name: string } & ({ source: string } | { error: string })): void;
 }
