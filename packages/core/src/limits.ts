@@ -5,3 +5,6 @@ export const MAX_EDITABLE_BYTES = 20 * MEGABYTE;
 
 /** A NUL byte this near the start of a file with no BOM means that it isn't 8-bit text. */
 export const BINARY_SNIFF_BYTES = 8 * 1024;
+
+/** The page places the suggestion popup, and the app draws it. */
+export const SUGGESTION_ROW_HEIGHT = 44;

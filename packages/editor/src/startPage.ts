@@ -1,8 +1,10 @@
 import { messageOf, type AppMessage } from '@tabbed/core';
 import { documentRequests } from './documents/documentRequests';
 import { textRequests } from './documents/textRequests';
+import { cancelFormat } from './formatting/action';
 import { unpack, type Host } from './host';
 import { Page, type Handlers } from './page';
+import { acceptSuggestion } from './suggestions';
 import { listenForChords } from './view/chords';
 import { viewRequests } from './view/viewRequests';
 
@@ -14,6 +16,8 @@ export function startPage(host: Host, root: HTMLElement): Page {
     ...documentRequests(page),
     ...viewRequests(page),
     readDefinitions: ({ file }) => page.workers.run('definition', unpack(file)),
+    cancelFormat: () => cancelFormat(page),
+    acceptSuggestion: ({ label }) => acceptSuggestion(page.panes.active.view, label),
     provideWorker: (answer) => page.workerSources.provide(answer),
   };
 

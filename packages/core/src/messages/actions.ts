@@ -12,6 +12,8 @@ export type ActionId =
   | 'caretRight'
   | 'caretUp'
   | 'caretDown'
+  | 'format'
+  | 'suggest'
   | 'toggleComment'
   | 'toggleFold'
   | 'foldAll'

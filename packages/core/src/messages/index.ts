@@ -1,19 +1,21 @@
 import type { Chunk } from '../chunk';
 import type { ImportedDefinition } from '../languages';
+import type { AssistEvents, AssistRequests } from './assist';
 import type { DocumentEvents, DocumentRequests } from './documents';
 import type { TextRequests } from './text';
 import type { ViewEvents, ViewRequests } from './view';
 
 export type * from './actions';
+export type * from './assist';
 export type * from './documents';
 export type * from './text';
 export type * from './view';
 
 /** Everything that the app can ask of the page. The page starts on requests in the order they were sent. */
-export type PageRequests = TextRequests & DocumentRequests & ViewRequests & WorkerRequests;
+export type PageRequests = TextRequests & DocumentRequests & ViewRequests & AssistRequests & WorkerRequests;
 
 /** Everything that the page tells the app unasked. */
-export type PageEvents = DocumentEvents & ViewEvents & LifeEvents;
+export type PageEvents = DocumentEvents & ViewEvents & AssistEvents & LifeEvents;
 
 interface WorkerRequests {
   /** The languages in a Notepad++ definition file. Fails, naming the element, unless all are sound. */

@@ -1,10 +1,14 @@
 import type { ActionId } from '@tabbed/core';
+import { format } from '../formatting/action';
 import { foldAll, toggleComment, toggleFold, unfoldAll } from '../languages';
+import { suggest } from '../suggestions';
 import { basicActions } from './basic';
 import type { Action } from './types';
 
 export const actions: Record<ActionId, Action> = {
   ...basicActions,
+  format,
+  suggest,
   toggleComment,
   toggleFold,
   foldAll,

@@ -10,6 +10,7 @@ import {
   lineNumbers,
 } from '@codemirror/view';
 import type { Page } from '../page';
+import { suggestionPopup } from '../suggestions';
 
 /** What every document has, plain text included. Nothing here adds to or alters what is typed. */
 export function commonExtensions(page: Page): Extension {
@@ -20,6 +21,7 @@ export function commonExtensions(page: Page): Extension {
     // CodeMirror marks line breaks with U+FFFF when it reads the DOM, so a real one must not be drawn.
     highlightSpecialChars({ addSpecialChars: /\uffff/ }),
     dropCursor(),
+    suggestionPopup((list) => page.emit('suggestions', list)),
     // With spellcheck off, iOS also stops making smart quotes and dashes.
     EditorView.contentAttributes.of({ spellcheck: 'false', autocorrect: 'off', autocapitalize: 'off' }),
     Prec.low(

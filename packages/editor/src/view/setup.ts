@@ -3,6 +3,7 @@ import { indentUnit } from '@codemirror/language';
 import { Compartment, EditorState, Facet, type Extension, type StateEffect } from '@codemirror/state';
 import { EditorView, highlightWhitespace, keymap } from '@codemirror/view';
 import type { PageOptions, ShownDocument } from '@tabbed/core';
+import { suggestions } from '../suggestions';
 import { languageRow } from './language';
 import { editorTheme } from './theme';
 
@@ -54,6 +55,10 @@ const parts = [
   part(
     ({ name }) => name,
     (name) => EditorView.contentAttributes.of({ 'aria-label': `Text of ${name}` }),
+  ),
+  part(
+    ({ settings, language }) => settings.completion && language.grammar !== null,
+    (offered) => (offered ? suggestions : []),
   ),
   part(
     ({ language, code }) => ({ language, loaded: code !== null }),

@@ -8,7 +8,7 @@ test.each([
   'if (a)\n  if (b)\n    c();\n  else\n    d();\nelse if (e) {\n  f();\n} else\n  g();\nh();',
   'do\n  a();\nwhile (b);\nfor (;;)\n{\n  c();\n}',
   'switch (a) {\n  case B::c:\n    d();\n  default: {\n    e();\n  }\n}',
-  'namespace a {\ntemplate <class T>\nclass B {\n  Q_OBJECT\npublic:\n  B()\n    : c(1) {}\n  int toString();\n};\n}',
+  'namespace a {\ntemplate <class T>\nclass B {\n  Q_OBJECT\npublic:\n  B()\n    : c(1),\n      d(2) {}\n  int toString();\n};\n}',
   'extern "C" {\nenum A {\n  B = 1,\n  C,\n};\nint d[] = {\n  1, 2,\n  -3,\n  "e",\n};\n}',
   'run([&] {\n  a();\n});',
   'void f() {\n#if A\n  if (a) {\n#else\n  if (b) {\n#endif\n    c();\n  }\ndone:\n  d();\n}',

@@ -53,6 +53,8 @@ export class Nesting {
     if (access.test(first) && (second === ':' || third === ':')) return outer;
     if (statement.length > 0) {
       const last = statement.at(-1)!;
+      // A constructor's initializers line up after its colon.
+      if (last === ',' && statement.includes(':')) return statementColumn + this.step + ': '.length;
       const continues = trailingOperator.test(last) || leadingOperator.test(first) || /^[,&]$/.test(last);
       return statementColumn + (continues && first !== '{' ? this.step : 0);
     }
