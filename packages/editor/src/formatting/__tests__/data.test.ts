@@ -39,6 +39,10 @@ describe('YAML', () => {
     );
   });
 
+  test('may respell a missing value', async () => {
+    expect(await yaml('a:\n  - ? b\n')).toBe('a:\n  - b:\n');
+  });
+
   test('keeps the trailing spaces of a block scalar', async () => {
     expect(await yaml('a:   |\n    x  \n    y\n')).toBe('a: |\n  x  \n  y\n');
   });

@@ -36,6 +36,10 @@ describe('Java', () => {
     );
   });
 
+  test('refuses to turn two signs into a decrement', async () => {
+    await expect(java('class A {\nint b = - -c;\n}')).rejects.toThrow(/^Line 2: .*meaning/);
+  });
+
   test('keeps the value of a text block', async () => {
     expect(await java('record R(){static String s="""\n        a\n          b\n        """;}')).toContain(
       '"""\n    a\n      b\n    """;',

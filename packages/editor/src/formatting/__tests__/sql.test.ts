@@ -25,6 +25,7 @@ test.each([
   '$1',
   '?',
   '%s',
+  '&name',
   '${a}',
   "{{ ref('a') }}",
   "a ->> 'b'",
@@ -41,6 +42,10 @@ test('an operator may touch a variable or a parameter', async () => {
   expect(await sql('select @a=@@b,c=?,d=:e,f=-1')).toBe(
     'select\n  @a = @@b,\n  c = ?,\n  d = :e,\n  f = -1\n',
   );
+});
+
+test('a hyphenated table name is not a subtraction', async () => {
+  expect(await sql('select a-b from my-project.c.d')).toBe('select\n  a - b\nfrom\n  my-project.c.d\n');
 });
 
 test('a MySQL comment stays a comment, and a temporary table stays a table', async () => {

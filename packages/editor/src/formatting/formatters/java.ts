@@ -17,7 +17,7 @@ function textBlockValue(block: string): string {
 }
 
 const code = matching(
-  /\/\/.*|\/\*[^]*?\*\/|import\s[^;]*;|"""(?:\\[^]|[^\\])*?"""|"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|@?[\p{L}\d_$]+|[^\s(),;]/gu,
+  /\/\/.*|\/\*[^]*?\*\/|import\s[^;]*;|"""(?:\\[^]|[^\\])*?"""|"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|@?[\p{L}\d_$]+|\+\+|--|[^\s(),;]/gu,
   (token) => (movable.test(token) ? '' : token.startsWith('"""') ? textBlockValue(token) : token),
 );
 

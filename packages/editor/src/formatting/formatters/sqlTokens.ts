@@ -1,8 +1,14 @@
 import { errorAt } from '../errors';
 import type { Token } from '../guards';
 
-/** Placeholders of drivers and template tools, which are never split. */
-export const placeholder = String.raw`\$\{.*?\}|\{\{.*?\}\}|\{%.*?%\}|%s\b|%\(\w+\)s`;
+const oracleVariable = String.raw`(?<![\w)&])&&?[A-Za-z]\w*`;
+
+/** What is never split: placeholders of drivers and template tools, and BigQuery's hyphenated names. */
+export const placeholder = [
+  String.raw`\$\{.*?\}|\{\{.*?\}\}|\{%.*?%\}|%s\b|%\(\w+\)s`,
+  oracleVariable,
+  String.raw`(?=\w+-)(?<=\b(?:FROM|JOIN|from|join)\s+)\w+(?:-\w+)+(?:\.\w+)+`,
+].join('|');
 
 /** Lines meant for a client program rather than the server, whose line breaks are their syntax. */
 const clientLines = [
@@ -37,7 +43,7 @@ function tokenPattern(backslashEscapes: boolean): RegExp {
     placeholder,
     String.raw`\[[\p{L}_][\p{L}\d_ ]*\]`,
     String.raw`::|(?:[@#]+|[:$?])?[\p{L}\d_][\p{L}\d_$#]*`,
-    String.raw`->>?|\?[|&]|@\?|(?:(?![@#]+\w)[<>=!~|&^#@])+|\S`,
+    String.raw`->>?|\?[|&]|@\?|(?:(?![@#]+\w|${oracleVariable})[<>=!~|&^#@])+|\S`,
   ];
   return new RegExp(kinds.join('|'), 'gimu');
 }

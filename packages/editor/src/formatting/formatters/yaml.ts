@@ -16,7 +16,8 @@ const data: Tokenizer = (text) => {
   const tokens: Token[] = [];
   for (const document of parseAllDocuments(text, { schema: 'failsafe', uniqueKeys: false })) {
     visit(document, (_key, node, path) => {
-      if (!isNode(node)) return;
+      // A missing value may be written as `? key` or as `key:`.
+      if (!isNode(node) || (isScalar(node) && node.type === 'PLAIN' && !node.source)) return;
       const value = isScalar(node) || isAlias(node) ? node.source : '';
       tokens.push({ value: `${path.length} ${value}`, offset: node.range?.[0] ?? 0 });
     });
