@@ -18,6 +18,7 @@ export function startPage(host: Host, root: HTMLElement): Page {
     readDefinitions: ({ file }) => page.workers.run('definition', unpack(file)),
     cancelFormat: () => cancelFormat(page),
     acceptSuggestion: ({ label }) => acceptSuggestion(page.panes.active.view, label),
+    ping() {},
     provideWorker: (answer) => page.workerSources.provide(answer),
   };
 

@@ -12,14 +12,16 @@ export type * from './text';
 export type * from './view';
 
 /** Everything that the app can ask of the page. The page starts on requests in the order they were sent. */
-export type PageRequests = TextRequests & DocumentRequests & ViewRequests & AssistRequests & WorkerRequests;
+export type PageRequests = TextRequests & DocumentRequests & ViewRequests & AssistRequests & LifeRequests;
 
 /** Everything that the page tells the app unasked. */
 export type PageEvents = DocumentEvents & ViewEvents & AssistEvents & LifeEvents;
 
-interface WorkerRequests {
+interface LifeRequests {
   /** The languages in a Notepad++ definition file. Fails, naming the element, unless all are sound. */
   readDefinitions(params: { file: Chunk }): ImportedDefinition[];
+  /** Its answer comes after every event that the page has sent so far. */
+  ping(): void;
   /** Answers `needsWorker`. */
   provideWorker(params: { name: string } & ({ source: string } | { error: string })): void;
 }

@@ -57,5 +57,7 @@ export interface TextRequests {
     from: number;
     format: FileFormat;
   }): { chunk: Chunk; next: number | null } | { unwritable: Unwritable };
+  /** A text as the change that makes it from an empty one. */
+  asChange(params: { key: string }): string;
   release(params: { key: string }): void;
 }

@@ -1,3 +1,4 @@
+import { ChangeSet } from '@codemirror/state';
 import type { TextRequests } from '@tabbed/core';
 import { encodePiece, pieceAt } from '../encoding/fileEncoder';
 import { unpack } from '../host';
@@ -30,6 +31,8 @@ export function textRequests(page: Page): Handlers<keyof TextRequests> {
       const result = encodePiece(texts.get(key), from, format);
       return 'bytes' in result ? { chunk: page.host.pack(result.bytes), next: result.next } : result;
     },
+
+    asChange: ({ key }) => JSON.stringify(ChangeSet.of({ from: 0, insert: texts.get(key) }, 0)),
 
     release: ({ key }) => texts.release(key),
   };

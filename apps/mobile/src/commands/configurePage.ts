@@ -1,0 +1,29 @@
+import type { PageOptions } from '@tabbed/core';
+import { schemeOf, type Workspace } from '../documents/workspace';
+import { keymap } from './keys';
+import { runCommand } from './run';
+
+/** Keeps the page's options current, and runs the commands that its shortcuts ask for. */
+export function configurePage(workspace: Workspace): void {
+  const { editor, settings, access, life, platform } = workspace;
+  let sent = '';
+  const configure = () => {
+    const options: PageOptions = {
+      scheme: schemeOf(workspace),
+      settings: settings.state,
+      locked: access.state.locked,
+      apple: platform.apple,
+      keys: keymap(workspace),
+    };
+    const json = JSON.stringify(options);
+    if (!editor.isReady || json === sent) return;
+    sent = json;
+    editor.tell('configure', options);
+  };
+  for (const store of [settings, access, life]) store.subscribe(configure);
+  editor.on('ready', () => {
+    sent = '';
+    configure();
+  });
+  editor.on('command', ({ command }) => void runCommand(workspace, command));
+}

@@ -1,0 +1,100 @@
+import { closeDocument } from '../documents/close';
+import { createUntitled } from '../documents/create';
+import { exportDocument } from '../documents/export';
+import { openFile } from '../documents/open';
+import type { OpenDocument } from '../documents/openDocument';
+import { reload, reopenWithEncoding } from '../documents/reread';
+import { save, saveAs } from '../documents/save';
+import { documentCommand, type Command } from './types';
+
+const needsFile = ({ document }: { document: OpenDocument }) =>
+  document.state.file ? null : 'not saved yet';
+
+export const fileCommands: Command[] = [
+  {
+    id: 'newFile',
+    title: 'New file',
+    icon: 'add',
+    // Browsers keep Ctrl+N and Ctrl+W to themselves, except in an installed app.
+    keys: ['Mod+Alt+N', 'Mod+N'],
+    async run({ workspace }) {
+      const created = createUntitled(workspace);
+      workspace.editor.focus();
+      await created;
+    },
+  },
+  {
+    id: 'openFile',
+    title: 'Open file',
+    icon: 'document-text-outline',
+    keys: ['Mod+O'],
+    async run({ workspace }) {
+      for (const file of await workspace.files.pickFiles()) await openFile(workspace, file);
+    },
+  },
+  documentCommand({
+    id: 'save',
+    title: 'Save',
+    icon: 'save-outline',
+    keys: ['Mod+S'],
+    edits: true,
+    run: ({ workspace, document }) => save(workspace, document),
+  }),
+  documentCommand({
+    id: 'saveAs',
+    title: 'Save as',
+    icon: 'duplicate-outline',
+    keys: ['Mod+Shift+S'],
+    edits: true,
+    run: ({ workspace, document }) => saveAs(workspace, document),
+  }),
+  documentCommand({
+    id: 'export',
+    title: 'Export',
+    icon: 'share-outline',
+    run: ({ workspace, document }) => exportDocument(workspace, document),
+    unavailable: ({ workspace, document }) =>
+      workspace.access.state.locked || document.state.readOnly ? needsFile({ document }) : null,
+  }),
+  documentCommand({
+    id: 'changeFormat',
+    title: 'Encoding and line ending',
+    icon: 'swap-horizontal-outline',
+    edits: true,
+    async run({ workspace, document }) {
+      const { name, file, format, savedFormat } = document.state;
+      const answer = await workspace.dialogs.ask('format', {
+        name,
+        message: 'Applies when the file is next saved.',
+        current: format,
+        saved: savedFormat,
+        confirm: 'Apply',
+        canReopen: file !== null,
+      });
+      if (answer === 'reopen') await reopenWithEncoding(workspace, document);
+      else if (answer && workspace.access.demand()) document.set({ format: answer });
+    },
+  }),
+  documentCommand({
+    id: 'reopenWithEncoding',
+    title: 'Reopen with encoding',
+    icon: 'language-outline',
+    unavailable: needsFile,
+    run: ({ workspace, document }) => reopenWithEncoding(workspace, document),
+  }),
+  documentCommand({
+    id: 'reload',
+    title: 'Reload from file',
+    icon: 'refresh-outline',
+    unavailable: needsFile,
+    run: ({ workspace, document }) => reload(workspace, document),
+  }),
+  documentCommand({
+    id: 'close',
+    title: 'Close',
+    icon: 'close',
+    keys: ['Mod+Alt+W', 'Mod+W'],
+    tabOnly: true,
+    run: ({ workspace, document }) => closeDocument(workspace, document),
+  }),
+];

@@ -1,0 +1,24 @@
+import { editCommands } from './editCommands';
+import { fileCommands } from './fileCommands';
+import type { Command } from './types';
+import { viewCommands } from './viewCommands';
+
+const palette: Command = {
+  id: 'palette',
+  title: 'Command palette',
+  icon: 'terminal-outline',
+  keys: ['Mod+Shift+P'],
+  hidden: true,
+  run: ({ workspace }) => workspace.dialogs.ask('palette', {}),
+};
+
+/** Every command. The toolbar, palette, menus and shortcuts all run them through `runCommand`. */
+export const commands: readonly Command[] = [...fileCommands, ...editCommands, ...viewCommands, palette];
+
+const byId = new Map(commands.map((command) => [command.id, command]));
+
+export function commandById(id: string): Command {
+  const command = byId.get(id);
+  if (!command) throw new Error(`There is no command “${id}”.`);
+  return command;
+}

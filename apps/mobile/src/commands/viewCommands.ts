@@ -1,0 +1,46 @@
+import type { IconName } from '../icons';
+import { documentCommand, type Command } from './types';
+
+const goTo = (id: string, title: string, icon: IconName, path: string): Command => ({
+  id,
+  title,
+  icon,
+  run: ({ workspace }) => workspace.platform.navigate(path),
+});
+
+const stepTab = (id: string, title: string, icon: IconName, key: string, step: number) =>
+  documentCommand({
+    id,
+    title,
+    icon,
+    keys: [key],
+    tabOnly: true,
+    run({ workspace: { tabs }, document }) {
+      const { documents } = tabs.state;
+      tabs.show(documents.at((documents.indexOf(document) + step) % documents.length) ?? document);
+    },
+  });
+
+export const viewCommands: Command[] = [
+  documentCommand({
+    id: 'chooseLanguage',
+    title: 'Choose language',
+    icon: 'code-slash-outline',
+    async run({ workspace: { catalogue, dialogs }, document }) {
+      const current = catalogue.get(document.state.languageId);
+      const languageId = await dialogs.choose({
+        label: document.state.name,
+        title: 'Language',
+        options: catalogue.state.languages.map(({ id, name }) => ({
+          value: id,
+          title: name,
+          selected: id === current.id,
+        })),
+      });
+      if (languageId) document.set({ languageId, languageByHand: true });
+    },
+  }),
+  stepTab('nextTab', 'Next tab', 'chevron-forward', 'Alt+PageDown', 1),
+  stepTab('previousTab', 'Previous tab', 'chevron-back', 'Alt+PageUp', -1),
+  goTo('showUnlock', 'Trial and unlock', 'lock-open-outline', '/unlock'),
+];

@@ -1,0 +1,26 @@
+import { discardDocument } from './discard';
+import { ensureLoaded } from './open';
+import type { OpenDocument } from './openDocument';
+import { save } from './save';
+import type { Workspace } from './workspace';
+
+/** Closes a tab. Unsaved text is saved or discarded only as the user says. */
+export async function closeDocument(workspace: Workspace, document: OpenDocument): Promise<void> {
+  // Keystrokes still on their way from the page arrive before its answer does.
+  if (document.state.status === 'ready') await workspace.editor.call('ping').catch(() => {});
+  while (document.dirty && !document.closed) {
+    const answer = await workspace.dialogs.choose({
+      label: document.state.name,
+      title: 'Unsaved changes',
+      options: [
+        { value: 'save', title: 'Save', icon: 'save-outline' },
+        { value: 'discard', title: 'Discard', icon: 'trash-outline', destructive: true },
+      ],
+    });
+    if (answer === 'discard') break;
+    if (answer === null) return;
+    await ensureLoaded(workspace, document);
+    if (!(await save(workspace, document))) return;
+  }
+  await discardDocument(workspace, document);
+}

@@ -1,0 +1,57 @@
+import { sameFormat, type Position } from '@tabbed/core';
+import { Queue } from '../platform/queue';
+import { Store } from '../state/store';
+import type { Journal } from './journal';
+import type { DocumentFacts, DocumentRecord } from './record';
+
+/** Why a document's file can't be relied on, or its text can't be shown. */
+export interface Problem {
+  kind: 'denied' | 'missing' | 'changed' | 'crashed' | 'failed';
+  message: string;
+}
+
+export interface DocumentState extends DocumentFacts {
+  /** Only a `ready` document is whole in the page, and only that can be edited or saved. */
+  status: 'unloaded' | 'loading' | 'ready' | 'failed';
+  problem: Problem | null;
+}
+
+export function isDirty({ modified, orphaned, format, savedFormat }: DocumentFacts): boolean {
+  return modified || orphaned || !sameFormat(format, savedFormat);
+}
+
+/** A tab's document. Its text is in the page, and in its journal should the page die. */
+export class OpenDocument extends Store<DocumentState> {
+  readonly id: string;
+  /** Loading, saving and checking the file take turns. */
+  readonly queue = new Queue();
+  /** How much of the file has loaded, from 0 to 1. */
+  readonly progress = new Store({ done: 0 });
+  /** Where the caret is in each pane. */
+  readonly carets = [new Store({ line: 1, column: 1 }), new Store({ line: 1, column: 1 })] as const;
+  readonly positions: [Position | null, Position | null];
+  /** Null until the stored draft has been read. */
+  journal: Journal | null = null;
+  /** Its tab has been closed, so whatever is under way for it stops. */
+  closed = false;
+  /** How many times the page has died while showing it. */
+  crashes = 0;
+  /** The hash of an outside change that the user knows of already. */
+  noticedHash: string | null = null;
+
+  constructor(readonly restoredFrom: DocumentRecord) {
+    super({ ...restoredFrom.facts, status: 'unloaded', problem: null });
+    this.id = restoredFrom.id;
+    this.positions = [...restoredFrom.positions];
+  }
+
+  get dirty(): boolean {
+    return isDirty(this.state);
+  }
+
+  get record(): DocumentRecord {
+    const { status, problem, ...facts } = this.state;
+    const { base, version } = this.journal ?? this.restoredFrom;
+    return { id: this.id, facts, base, version, positions: this.positions };
+  }
+}

@@ -1,0 +1,37 @@
+import { encodings, type Reading } from '@tabbed/core';
+import { Cancelled } from './decodeFile';
+import { readFile } from './load';
+import type { OpenDocument } from './openDocument';
+import type { Workspace } from './workspace';
+
+/** Reads the file again, as `reading` says or as detected. Unsaved edits go only if the user agrees. */
+export async function reload(workspace: Workspace, document: OpenDocument, reading?: Reading): Promise<void> {
+  if (document.dirty) {
+    const agreed = await workspace.dialogs.choose({
+      label: document.state.name,
+      title: 'Unsaved changes',
+      message: 'Reading the file again gives up your unsaved edits.',
+      options: [{ value: true, title: 'Discard and reopen', icon: 'trash-outline', destructive: true }],
+    });
+    if (!agreed) return;
+  }
+  try {
+    await document.queue.run(() => readFile(workspace, document, reading));
+  } catch (error) {
+    if (!(error instanceof Cancelled)) throw error;
+  }
+}
+
+export async function reopenWithEncoding(workspace: Workspace, document: OpenDocument): Promise<void> {
+  const { name, savedFormat } = document.state;
+  const ordered = [
+    savedFormat.encoding,
+    ...encodings.filter((encoding) => encoding !== savedFormat.encoding),
+  ];
+  const chosen = await workspace.dialogs.ask('reading', {
+    name,
+    message: 'Read the file again in another encoding. The file itself isn’t changed.',
+    candidates: ordered.map((encoding) => ({ encoding, lossy: false, preview: [] })),
+  });
+  if (chosen) await reload(workspace, document, { encoding: chosen.encoding, lossy: false });
+}

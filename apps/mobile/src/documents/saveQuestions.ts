@@ -1,0 +1,92 @@
+import type { FileFormat, Unwritable } from '@tabbed/core';
+import type { OpenDocument } from './openDocument';
+import type { Workspace } from './workspace';
+
+const saveAs = {
+  value: 'save as',
+  title: 'Save as',
+  note: 'Keep your text in another file',
+  icon: 'save-outline',
+} as const;
+
+export async function askFormat(
+  { dialogs }: Workspace,
+  { state }: OpenDocument,
+  name = state.name,
+): Promise<FileFormat | null> {
+  const message = state.format.mixed ? 'This file mixes line endings. Choose the one to write.' : undefined;
+  const answer = await dialogs.ask('format', {
+    name,
+    message,
+    current: state.format,
+    saved: state.savedFormat,
+    confirm: 'Save',
+  });
+  return answer === 'reopen' ? null : answer;
+}
+
+export function askAboutConflict({ dialogs }: Workspace, { state }: OpenDocument) {
+  return dialogs.choose({
+    label: state.name,
+    title: 'Changed outside',
+    message: 'The file has changed since you opened or saved it.',
+    options: [
+      {
+        value: 'overwrite',
+        title: 'Overwrite',
+        note: 'Replace the outside changes',
+        icon: 'create-outline',
+        destructive: true,
+      },
+      saveAs,
+      {
+        value: 'reload',
+        title: 'Reload',
+        note: 'Give up your unsaved edits',
+        icon: 'refresh-outline',
+        destructive: true,
+      },
+    ],
+  });
+}
+
+export function askAboutLostFile({ dialogs }: Workspace, { state }: OpenDocument, cause: string) {
+  return dialogs.choose({
+    label: state.name,
+    title: 'Can’t reach the file',
+    message: cause,
+    options: [saveAs],
+  });
+}
+
+const codePoint = (character: string) =>
+  `U+${character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')}`;
+
+/** Lists the lines that block a save, each a tap away. True if the user wants another encoding. */
+export async function askAboutUnwritable(
+  { dialogs, editor, tabs }: Workspace,
+  document: OpenDocument,
+  encoding: string,
+  { lines, total }: Unwritable,
+): Promise<boolean> {
+  const listed = total > lines.length ? ` The first ${lines.length} are listed.` : '';
+  const answer = await dialogs.choose<'another' | Unwritable['lines'][number]>({
+    label: document.state.name,
+    title: `Can’t save as ${encoding}`,
+    message: `${total === 1 ? '1 line has' : `${total} lines have`} characters that ${encoding} lacks, so nothing was written.${listed}`,
+    options: [
+      { value: 'another', title: 'Choose another encoding', icon: 'swap-horizontal-outline' },
+      ...lines.map((found) => ({
+        value: found,
+        title: `Line ${found.line}: ${found.characters.join(' ')}`,
+        note: found.characters.map(codePoint).join(' '),
+        icon: 'arrow-forward-outline' as const,
+      })),
+    ],
+  });
+  if (answer && answer !== 'another') {
+    tabs.show(document);
+    editor.tell('goTo', { line: answer.line, column: answer.column });
+  }
+  return answer === 'another';
+}

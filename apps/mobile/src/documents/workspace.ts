@@ -1,0 +1,81 @@
+import {
+  entitlementSchema,
+  messageOf,
+  paneLayoutSchema,
+  settingsSchema,
+  type ColorScheme,
+} from '@tabbed/core';
+import type * as v from 'valibot';
+import { EditorClient } from '../editor/client';
+import { Database } from '../platform/database/database';
+import type { Platform } from '../platform/types';
+import { Access } from '../state/access';
+import { Dialogs } from '../state/dialogs';
+import { Notices } from '../state/notices';
+import { Preference } from '../state/preference';
+import { Records } from '../state/records';
+import { Store } from '../state/store';
+import { Catalogue } from './catalogue';
+import { Drafts } from './drafts';
+import { recentFileSchema } from './recents';
+import { SafeWriter } from './safeWriter';
+import { Tabs } from './tabs';
+
+/** Everything that documents, commands and screens work on. There is one for the life of the app. */
+export type Workspace = ReturnType<typeof createWorkspace>;
+
+export function createWorkspace(platform: Platform) {
+  const dialogs = new Dialogs();
+  const notices = new Notices();
+  const editor = new EditorClient();
+  const database = new Database(platform.openDatabase);
+
+  const warn = (topic: string, text: string) => (error: unknown) => {
+    notices.show({ tone: 'caution', text: `${text} ${messageOf(error)}` }, topic);
+  };
+  const records = new Records(database, warn('drafts', 'Drafts can’t be stored, so save your work.'));
+  const preference = <Value extends object>(key: string, schema: v.GenericSchema<unknown, Value>) =>
+    new Preference(platform.storage, key, schema, warn('preferences', 'Settings can’t be stored.'));
+  const layout = preference('layout', paneLayoutSchema);
+
+  return {
+    platform,
+    files: platform.files,
+    editor,
+    database,
+    records,
+    dialogs,
+    notices,
+    layout,
+    /** `started` once the stored state is read; `foreground` while the user can see the app. */
+    life: new Store({ started: false, foreground: true, systemScheme: 'light' as ColorScheme }),
+    settings: preference('settings', settingsSchema),
+    access: new Access(preference('entitlement', entitlementSchema), dialogs, () =>
+      platform.navigate('/unlock'),
+    ),
+    catalogue: new Catalogue(),
+    tabs: new Tabs(layout),
+    recents: records.list('recent', recentFileSchema),
+    drafts: new Drafts(records, editor, platform.newId, () => notices.dismiss('drafts')),
+    writer: new SafeWriter(platform.files, platform.newId),
+  };
+}
+
+/** The colours in force. */
+export function schemeOf({ settings, life }: Workspace): ColorScheme {
+  const { theme } = settings.state;
+  return theme === 'system' ? life.state.systemScheme : theme;
+}
+
+/** Runs `work` with a fresh key for a text in the page, and releases that text afterwards. */
+export async function withTextKey<Result>(
+  { platform, editor }: Workspace,
+  work: (key: string) => Promise<Result>,
+): Promise<Result> {
+  const key = platform.newId();
+  try {
+    return await work(key);
+  } finally {
+    editor.tell('release', { key });
+  }
+}

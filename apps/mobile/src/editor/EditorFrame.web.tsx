@@ -1,0 +1,34 @@
+import { page } from '@tabbed/editor/assets';
+import { Asset } from 'expo-asset';
+import { useLayoutEffect, useRef } from 'react';
+import type { Transport } from './client';
+import type { EditorFrameProps } from './EditorFrame';
+
+export function EditorFrame({ client, background }: EditorFrameProps) {
+  const frame = useRef<HTMLIFrameElement>(null);
+
+  useLayoutEffect(() => {
+    const target = () => frame.current?.contentWindow;
+    const transport: Transport = {
+      send: (message) => target()?.postMessage(message, location.origin),
+      focus: () => target()?.focus(),
+    };
+    const receive = ({ data, source, origin }: MessageEvent) => {
+      if (source === target() && origin === location.origin) client.receive(data, transport);
+    };
+    window.addEventListener('message', receive);
+    return () => {
+      window.removeEventListener('message', receive);
+      client.detach();
+    };
+  }, [client]);
+
+  return (
+    <iframe
+      ref={frame}
+      title="Editor"
+      src={Asset.fromModule(page).uri}
+      style={{ flex: 1, minHeight: 0, width: '100%', border: 0, background }}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import type {
+  AppMessage,
+  EventName,
+  PageEvents,
+  PageMessage,
+  ParamsOf,
+  RequestName,
+  ResultOf,
+} from '@tabbed/core';
+
+/** The app's end of the channel to one page. */
+export interface Transport {
+  send(message: AppMessage): void;
+  /** Gives the WebView or frame the keyboard. */
+  focus(): void;
+}
+
+/** The page died before it answered. */
+export class PageLost extends Error {
+  constructor() {
+    super('The editor restarted. Try again.');
+  }
+}
+
+type Events = PageEvents & {
+  /** The page died, with every document in it. A `ready` follows. */
+  lost: null;
+};
+
+/** Typed calls to the editor page. Calls made while there is no page wait for the next one. */
+export class EditorClient {
+  private transport: Transport | null = null;
+  private unsent: AppMessage[] = [];
+  private lastId = 0;
+  private readonly pending = new Map<
+    number,
+    { resolve(result: unknown): void; reject(error: Error): void }
+  >();
+  private readonly listeners = new Map<keyof Events, Set<(data: never) => void>>();
+
+  get isReady(): boolean {
+    return this.transport !== null;
+  }
+
+  call<Name extends RequestName>(request: Name, ...[params]: ParamsOf<Name>): Promise<ResultOf<Name>> {
+    return this.callAndApply(request, params, () => {});
+  }
+
+  /** As `call`, but `apply` gets the result before any later message from the page is handled. */
+  callAndApply<Name extends RequestName>(
+    request: Name,
+    params: ParamsOf<Name>[0],
+    apply: (result: ResultOf<Name>) => void,
+  ): Promise<ResultOf<Name>> {
+    return new Promise((fulfil, reject) => {
+      const message = { id: ++this.lastId, request, params };
+      const resolve = (result: ResultOf<Name>) => {
+        apply(result);
+        fulfil(result);
+      };
+      this.pending.set(message.id, { resolve, reject });
+      if (this.transport) this.transport.send(message);
+      else this.unsent.push(message);
+    });
+  }
+
+  /** A call whose outcome doesn't matter, because a new page would have no use for it. */
+  tell<Name extends RequestName>(request: Name, ...params: ParamsOf<Name>): void {
+    this.call(request, ...params).catch(() => {});
+  }
+
+  on<Name extends keyof Events>(event: Name, listener: (data: Events[Name]) => void): () => void {
+    const listeners = this.listeners.get(event) ?? new Set();
+    this.listeners.set(event, listeners.add(listener));
+    return () => void listeners.delete(listener);
+  }
+
+  focus(): void {
+    this.transport?.focus();
+    this.tell('focus');
+  }
+
+  /** Takes a message from the page behind `transport`. */
+  receive(message: PageMessage, transport: Transport): void {
+    if ('event' in message) {
+      if (message.event === 'ready') this.attach(transport);
+      else this.emit(message.event, message.data);
+      return;
+    }
+    const call = this.pending.get(message.id);
+    this.pending.delete(message.id);
+    if ('error' in message) call?.reject(new Error(message.error));
+    else call?.resolve(message.result);
+  }
+
+  /** Says that the page has died. */
+  detach(): void {
+    if (!this.transport) return;
+    this.transport = null;
+    const calls = [...this.pending.values()];
+    this.pending.clear();
+    for (const call of calls) call.reject(new PageLost());
+    this.emit('lost', null);
+  }
+
+  private attach(transport: Transport): void {
+    // A page that reloads says only that it is ready again.
+    this.detach();
+    const waiting = this.unsent;
+    this.unsent = [];
+    this.transport = transport;
+    this.emit('ready', null);
+    for (const message of waiting) transport.send(message);
+  }
+
+  private emit(event: EventName | 'lost', data: unknown): void {
+    for (const listener of this.listeners.get(event) ?? []) listener(data as never);
+  }
+}

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { workers } from '@tabbed/editor/assets';
+import * as Clipboard from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { Platform as OS } from 'react-native';
+import { readAsset } from './assets';
+import { openDatabase } from './database/open';
+import { files } from './files';
+import type { Platform } from './types';
+
+export const platform: Platform = {
+  files,
+  openDatabase,
+  storage: AsyncStorage,
+  clipboard: {
+    read: () => Clipboard.getStringAsync(),
+    async write(text) {
+      if (!(await Clipboard.setStringAsync(text))) throw new Error('The clipboard refused the text.');
+    },
+  },
+  async loadWorker(name) {
+    const asset = workers[name];
+    if (asset === undefined) throw new Error(`This build has no “${name}” worker.`);
+    return readAsset(asset);
+  },
+  newId: randomUUID,
+  apple: OS.OS === 'ios' || (OS.OS === 'web' && /Mac|iPhone|iPad/.test(navigator.userAgent)),
+  navigate: (path) => (path === '/' ? router.dismissTo('/') : router.navigate(path)),
+};

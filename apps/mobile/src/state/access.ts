@@ -1,0 +1,55 @@
+import { accessAt, isLocked, type AccessState, type Entitlement } from '@tabbed/core';
+import type { Dialogs } from './dialogs';
+import type { Preference } from './preference';
+import { Store } from './store';
+
+/** The lock: whether editing and saving are allowed now. */
+export class Access extends Store<{ status: AccessState; locked: boolean }> {
+  constructor(
+    readonly entitlement: Preference<Entitlement>,
+    private readonly dialogs: Dialogs,
+    private readonly showUnlock: () => void,
+  ) {
+    super({ status: { kind: 'not-started' }, locked: true });
+    entitlement.subscribe(() => this.evaluate());
+  }
+
+  /** Records the time, which may end the trial. */
+  tick(): void {
+    this.entitlement.set({ latestTime: this.now() });
+  }
+
+  startTrial(): void {
+    if (this.entitlement.state.trialStartedAt) return;
+    this.entitlement.set({ trialStartedAt: new Date(this.now()).toISOString() });
+  }
+
+  /** The gate that every edit and save passes. When locked, it shows the unlock prompt and gives false. */
+  demand(): boolean {
+    if (isLocked(accessAt(this.entitlement.state, Date.now())) !== this.state.locked) this.tick();
+    if (this.state.locked && !this.dialogs.isOpen) void this.prompt();
+    return !this.state.locked;
+  }
+
+  private now(): number {
+    return Math.max(Date.now(), this.entitlement.state.latestTime);
+  }
+
+  private evaluate(): void {
+    const status = accessAt(this.entitlement.state, Date.now());
+    this.set({ status, locked: isLocked(status) });
+  }
+
+  private async prompt(): Promise<void> {
+    const expired = this.state.status.kind === 'expired';
+    const wanted = await this.dialogs.choose({
+      label: 'Locked',
+      title: 'Unlock editing',
+      message: expired
+        ? 'Your trial has ended. Editing and saving need the one-time Full Unlock. Reading stays free, and your unsaved text is kept.'
+        : 'Editing and saving need the free 3-day trial or the one-time Full Unlock. Reading is always free.',
+      options: [{ value: true, title: 'Go to Unlock', icon: 'lock-open-outline' }],
+    });
+    if (wanted) this.showUnlock();
+  }
+}

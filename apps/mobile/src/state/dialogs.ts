@@ -1,0 +1,80 @@
+import type { Candidate, FileFormat } from '@tabbed/core';
+import type { IconName } from '../icons';
+import { Store } from './store';
+
+export interface Option<Value> {
+  value: Value;
+  title: string;
+  note?: string;
+  icon?: IconName;
+  /** Set on every option of a list where one is current. */
+  selected?: boolean;
+  destructive?: boolean;
+}
+
+export interface Choice<Value> {
+  /** The small word above the title. */
+  label: string;
+  title: string;
+  message?: string;
+  options: Option<Value>[];
+}
+
+/** Each kind of sheet: what it is given, and what it answers. `screens/sheets/DialogHost` draws them. */
+export interface DialogKinds {
+  choice(props: Choice<unknown>): unknown;
+  /** Picks the format to write a document in. */
+  format(props: {
+    name: string;
+    message?: string;
+    current: FileFormat;
+    saved: FileFormat;
+    confirm: 'Save' | 'Apply' | 'Export';
+    canReopen?: boolean;
+  }): FileFormat | 'reopen';
+  /** Picks how to read a file. The first candidate is preselected. */
+  reading(props: { name: string; message: string; candidates: Candidate[] }): Candidate;
+  palette(props: object): null;
+  /** Some commands, by id, to run on one document. */
+  menu(props: { documentId: string; commands: readonly string[] }): null;
+}
+
+export type DialogKind = keyof DialogKinds;
+type Answer<Kind extends DialogKind> = ReturnType<DialogKinds[Kind]> | null;
+
+/** What a sheet's component is given. Null answers that the user cancelled. */
+export type DialogProps<Kind extends DialogKind> = Parameters<DialogKinds[Kind]>[0] & {
+  answer(value: Answer<Kind>): void;
+};
+
+export type Dialog = {
+  [Kind in DialogKind]: { id: number; kind: Kind; props: DialogProps<Kind> };
+}[DialogKind];
+
+/** Questions for the user. The first in the queue is on screen. */
+export class Dialogs extends Store<{ queue: readonly Dialog[] }> {
+  private asked = 0;
+
+  constructor() {
+    super({ queue: [] });
+  }
+
+  get isOpen(): boolean {
+    return this.state.queue.length > 0;
+  }
+
+  ask<Kind extends DialogKind>(kind: Kind, props: Parameters<DialogKinds[Kind]>[0]): Promise<Answer<Kind>> {
+    return new Promise((resolve) => {
+      const id = ++this.asked;
+      const answer = (value: Answer<Kind>) => {
+        this.set({ queue: this.state.queue.filter((dialog) => dialog.id !== id) });
+        resolve(value);
+      };
+      this.set({ queue: [...this.state.queue, { id, kind, props: { ...props, answer } } as Dialog] });
+    });
+  }
+
+  choose<const Value>(choice: Choice<Value>): Promise<Value | null> {
+    return this.ask('choice', choice) as Promise<Value | null>;
+  }
+}
