@@ -1,0 +1,37 @@
+import { Image, View } from 'react-native';
+import mark from '../../assets/mark.png';
+import { themedStyles, useColors } from '../hooks/useTheme';
+import { space } from '../theme';
+import { Label } from './Label';
+
+export function Mark({ size }: { size: number }) {
+  return (
+    <Image source={mark} tintColor={useColors().text} style={{ width: size, height: size }} aria-hidden />
+  );
+}
+
+interface HeroProps {
+  title: string;
+  message: string;
+}
+
+/** The mark over a title, in the middle of a screen. */
+export function Hero({ title, message }: HeroProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.hero}>
+      <Mark size={56} />
+      <Label kind="display" role="heading" style={styles.centred}>
+        {title}
+      </Label>
+      <Label tone="muted" style={styles.centred}>
+        {message}
+      </Label>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  hero: { alignItems: 'center', gap: space.sm, paddingVertical: space.xl },
+  centred: { textAlign: 'center' },
+}));

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { themedStyles } from '../hooks/useTheme';
+import { corner, space, type Colors } from '../theme';
+import { Label } from './Label';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface PillProps extends TouchableProps {
+  text: string;
+  tone?: keyof Colors;
+  /** Makes the pill a radio button, or whatever checkable `role` says. */
+  selected?: boolean;
+}
+
+/** A small rounded label with a full-size touch target. */
+export function Pill({ text, tone = 'secondary', selected, ...rest }: PillProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...(selected !== undefined && { role: 'radio', 'aria-checked': selected })}
+      {...rest}
+      style={styles.target}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Label kind="note" tone={selected ? 'onAccent' : tone} numberOfLines={1}>
+          {text}
+        </Label>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { justifyContent: 'center' },
+  pill: {
+    alignItems: 'center',
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.row,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { themedStyles } from '../hooks/useTheme';
+import { useStore, useWorkspace } from '../hooks/useWorkspace';
+import { COLUMN, space } from '../theme';
+import { IconButton } from './Button';
+import { Label } from './Label';
+import { NoticeList } from './NoticeList';
+
+/** A scrolling column in the middle of the window. */
+export function Column({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.column}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface ScreenProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** Any screen but the workspace: a header that leads back to it, over a column. */
+export function Screen({ title, children }: ScreenProps) {
+  const styles = useStyles();
+  const { platform, life } = useWorkspace();
+  const { started } = useStore(life);
+  return (
+    <SafeAreaView style={styles.page}>
+      <View style={styles.header}>
+        <IconButton title="Back" icon="chevron-back" tone="text" onPress={() => platform.navigate('/')} />
+        <Label kind="title" role="heading">
+          {title}
+        </Label>
+      </View>
+      <Column>{started && children}</Column>
+      <NoticeList />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', gap: space.md, padding: space.lg },
+}));

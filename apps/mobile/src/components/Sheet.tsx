@@ -1,0 +1,120 @@
+import { useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModal } from '../hooks/useModal';
+import { themedStyles, useIsWide } from '../hooks/useTheme';
+import { COLUMN, corner, space } from '../theme';
+import { Button } from './Button';
+import { Label } from './Label';
+
+interface SheetProps {
+  /** The small word above the title. */
+  label: string;
+  title: string;
+  message?: string;
+  /** Stays in view above the scrolling children. */
+  pinned?: ReactNode;
+  /** Hangs from the top, for a sheet whose height changes as the user types. */
+  atTop?: boolean;
+  /** Goes after Cancel. */
+  confirm?: { title: string; run(): void };
+  closeTitle?: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The one card for every choice. `DialogHost` puts it in the portal. */
+export function Sheet({
+  label,
+  title,
+  message,
+  pinned,
+  atTop,
+  confirm,
+  closeTitle = 'Cancel',
+  onClose,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const wide = useIsWide();
+  const card = useRef<View>(null);
+  useModal(card, onClose);
+  const margins = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
+  const justifyContent = atTop ? 'flex-start' : wide ? 'center' : 'flex-end';
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable
+        style={StyleSheet.absoluteFill}
+        onPress={onClose}
+        accessible={false}
+        tabIndex={-1}
+        aria-hidden
+      />
+      <View style={[styles.frame, wide && styles.wideFrame, margins, { justifyContent }]}>
+        <View ref={card} role="dialog" aria-modal aria-label={title} tabIndex={-1} style={styles.card}>
+          <View style={styles.handle} />
+          <View style={styles.heading}>
+            <Label kind="section" tone="muted" numberOfLines={1} style={styles.label}>
+              {label}
+            </Label>
+            <Label kind="title" role="heading">
+              {title}
+            </Label>
+            {message ? (
+              <Label kind="note" tone="secondary">
+                {message}
+              </Label>
+            ) : null}
+          </View>
+          {pinned}
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.list}
+            keyboardShouldPersistTaps="always"
+          >
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>
+            <Button title={closeTitle} onPress={onClose} />
+            {confirm && <Button primary title={confirm.title} onPress={confirm.run} />}
+          </View>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: 'center', padding: space.md, pointerEvents: 'box-none' },
+  wideFrame: { paddingVertical: 2 * space.xxl },
+  card: {
+    width: '100%',
+    maxWidth: COLUMN,
+    maxHeight: '100%',
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.sm,
+    borderRadius: corner.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    borderRadius: corner.pill,
+    backgroundColor: colors.strongLine,
+  },
+  heading: { gap: space.xs },
+  // File names keep their case.
+  label: { textTransform: 'none' },
+  scroller: { flexGrow: 0 },
+  list: { gap: space.sm },
+  footer: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
+}));

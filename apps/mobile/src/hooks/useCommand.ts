@@ -1,0 +1,19 @@
+import { runCommand, whyUnavailable } from '../commands/run';
+import { commandById } from '../commands/table';
+import type { OpenDocument } from '../documents/openDocument';
+import { useDerived, useWorkspace } from './useWorkspace';
+
+/** A row of the command table as a control needs it, for the active document or another. */
+export function useCommand(id: string, document?: OpenDocument) {
+  const workspace = useWorkspace();
+  const target = document && { document };
+  const { title, icon } = commandById(id);
+  const { tabs, access, catalogue } = workspace;
+  const unavailable = useDerived([tabs, access, catalogue], () => whyUnavailable(workspace, id, target));
+  return {
+    title,
+    icon,
+    unavailable,
+    run: (text?: string) => void runCommand(workspace, id, { ...target, text }),
+  };
+}

@@ -1,0 +1,19 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { useActiveDocument, useDerived, useWorkspace } from './useWorkspace';
+
+/**
+ * Hands the keyboard to the editor whenever it is what the user is looking at. On a phone that would raise the
+ * keyboard over a file opened for reading, so there it takes a tap.
+ */
+export function useEditorFocus(): void {
+  const { editor, dialogs, tabs } = useWorkspace();
+  const inFront = useIsFocused();
+  const asking = useDerived([dialogs], () => dialogs.isOpen);
+  const document = useActiveDocument();
+  const ready = useDerived([tabs], () => tabs.active?.state.status === 'ready');
+  useEffect(() => {
+    if (Platform.OS === 'web' && inFront && !asking && ready) editor.focus();
+  }, [editor, inFront, asking, document, ready]);
+}

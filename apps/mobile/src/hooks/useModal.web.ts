@@ -1,0 +1,30 @@
+import { useEffect, useLayoutEffect, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+const FOCUSABLE = 'input, [tabindex="0"]';
+
+/** Makes a sheet behave as a modal: it takes the focus, Tab stays inside it, and Escape closes it. */
+export function useModal(sheet: RefObject<View | null>, onClose: () => void): void {
+  useLayoutEffect(() => {
+    const element = sheet.current as unknown as HTMLElement;
+    const before = document.activeElement;
+    // The sheet itself, never a button: a key meant for the editor must not answer a question.
+    if (!element.contains(before)) element.focus();
+    return () => {
+      if (before instanceof HTMLElement && !(before instanceof HTMLIFrameElement)) before.focus();
+    };
+  }, [sheet]);
+
+  useEffect(() => {
+    const onKeyDown = (event: KeyboardEvent) => {
+      if (event.key === 'Escape') return onClose();
+      if (event.key !== 'Tab') return;
+      const stops = [...(sheet.current as unknown as HTMLElement).querySelectorAll<HTMLElement>(FOCUSABLE)];
+      const at = stops.indexOf(document.activeElement as HTMLElement);
+      event.preventDefault();
+      stops.at(event.shiftKey ? Math.max(at, 0) - 1 : (at + 1) % stops.length)?.focus();
+    };
+    window.addEventListener('keydown', onKeyDown, true);
+    return () => window.removeEventListener('keydown', onKeyDown, true);
+  }, [sheet, onClose]);
+}

@@ -1,0 +1,89 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+import { Hero } from '../components/Hero';
+import { schemeOf, type Workspace } from '../documents/workspace';
+import { fontAssets } from '../fonts';
+import { useChords } from '../hooks/useChords';
+import { useDevice } from '../hooks/useDevice';
+import { SchemeContext, themedStyles, useColors } from '../hooks/useTheme';
+import { useDerived, useStore, useWorkspace, WorkspaceContext } from '../hooks/useWorkspace';
+import { launch } from '../launch';
+import { platform } from '../platform';
+import { claimInstance } from '../platform/instance';
+import { DialogHost } from '../screens/sheets/DialogHost';
+import { space } from '../theme';
+
+export function RootLayout() {
+  const [fontsLoaded, fontError] = useFonts(fontAssets);
+  const [workspace, setWorkspace] = useState<Workspace | 'waiting' | null>(null);
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => {
+    void claimInstance(() => setWorkspace('waiting')).then(() => setWorkspace(launch(platform)));
+  }, []);
+
+  // A phone can't draw in a font that hasn't loaded. A browser swaps it in.
+  if (workspace === null || (Platform.OS !== 'web' && !fontsLoaded && !fontError)) return null;
+  if (workspace === 'waiting') {
+    return (
+      <SchemeContext value={scheme}>
+        <SecondWindow />
+      </SchemeContext>
+    );
+  }
+  return (
+    <WorkspaceContext value={workspace}>
+      <Themed workspace={workspace} />
+    </WorkspaceContext>
+  );
+}
+
+function Themed({ workspace }: { workspace: Workspace }) {
+  const scheme = useDerived([workspace.settings, workspace.life], () => schemeOf(workspace));
+  useDevice(workspace);
+  useChords();
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Routes />
+      <DialogHost />
+      <PortalHost />
+    </SchemeContext>
+  );
+}
+
+function Routes() {
+  const styles = useStyles();
+  const asking = useStore(useWorkspace().dialogs).queue.length > 0;
+  return (
+    <View style={styles.page} importantForAccessibility={asking ? 'no-hide-descendants' : 'auto'}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          title: 'Tabbed',
+          contentStyle: { backgroundColor: useColors().page },
+        }}
+      />
+    </View>
+  );
+}
+
+function SecondWindow() {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={[styles.page, styles.centred]}>
+      <Hero
+        title="Tabbed is open in another window"
+        message="Two windows can’t share your drafts safely. This one carries on as soon as you close the other."
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  centred: { justifyContent: 'center', padding: space.xxl },
+}));

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Drawer } from 'react-native-drawer-layout';
+import { themedStyles, useColors, useIsWide } from '../hooks/useTheme';
+import { corner } from '../theme';
+import { Sidebar } from './Sidebar';
+
+const SIDEBAR_WIDTH = 312;
+const drawerWidth = (window: number) => Math.min(296, Math.max(260, Math.round(0.69 * window)));
+
+interface SideDrawerProps {
+  /** Gets a function that opens the drawer, except where it is a fixed sidebar. */
+  children(open?: () => void): ReactNode;
+}
+
+/** A drawer that pushes the page aside, and stays open in a wide window. */
+export function SideDrawer({ children }: SideDrawerProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const wide = useIsWide();
+  const { width } = useWindowDimensions();
+  const [open, setOpen] = useState(false);
+  // It fills as a swipe begins. Closed, it holds nothing for the keyboard or a screen reader to stray into.
+  const [moving, setMoving] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <Drawer
+      open={open && !wide}
+      onOpen={() => setOpen(true)}
+      onClose={close}
+      onGestureStart={() => setMoving(true)}
+      onTransitionEnd={() => setMoving(false)}
+      drawerType={wide ? 'permanent' : 'slide'}
+      drawerStyle={{ width: wide ? SIDEBAR_WIDTH : drawerWidth(width), backgroundColor: colors.drawer }}
+      overlayStyle={{ backgroundColor: colors.scrim }}
+      overlayAccessibilityLabel="Close menu"
+      style={styles.behind}
+      renderDrawerContent={() => (wide || open || moving ? <Sidebar onChoose={close} /> : null)}
+    >
+      <View style={[styles.page, open && !wide && styles.pushed]}>
+        {children(wide ? undefined : () => setOpen(true))}
+      </View>
+    </Drawer>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  behind: { overflow: 'hidden', backgroundColor: colors.drawer },
+  page: { flex: 1, backgroundColor: colors.page },
+  pushed: { overflow: 'hidden', borderRadius: corner.sheet },
+}));

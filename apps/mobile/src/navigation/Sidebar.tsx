@@ -1,0 +1,84 @@
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '../components/Button';
+import { SectionLabel } from '../components/Group';
+import { Mark } from '../components/Hero';
+import { Label } from '../components/Label';
+import { Row } from '../components/Row';
+import { useCommand } from '../hooks/useCommand';
+import { themedStyles, useIsWide } from '../hooks/useTheme';
+import { useDerived, useStore, useWorkspace } from '../hooks/useWorkspace';
+import { space, TOUCH } from '../theme';
+import { RecentRow } from './RecentRow';
+
+const openCommands = ['openFile'];
+const footCommands = ['showUnlock'];
+
+interface SidebarProps {
+  /** Closes the drawer. */
+  onChoose(): void;
+}
+
+/** What the drawer holds, and the fixed sidebar of a wide window. */
+export function Sidebar({ onChoose }: SidebarProps) {
+  const styles = useStyles();
+  const { recents, tabs } = useWorkspace();
+  const { items } = useStore(recents);
+  const newFile = useCommand('newFile');
+  const empty = useDerived([tabs], () => tabs.state.documents.length === 0);
+  // An empty workspace offers the same actions, right beside the sidebar.
+  const offersStart = !(useIsWide() && empty);
+  const startNew = () => {
+    onChoose();
+    newFile.run();
+  };
+  return (
+    <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={styles.sidebar}>
+      <View style={styles.brand}>
+        <Mark size={22} />
+        <Label kind="title">Tabbed</Label>
+      </View>
+      {offersStart && <Button primary title={newFile.title} style={styles.newFile} onPress={startNew} />}
+      <ScrollView>
+        {offersStart && openCommands.map((id) => <CommandRow key={id} id={id} onChoose={onChoose} />)}
+        <SectionLabel>Recent files</SectionLabel>
+        {[...items].reverse().map((file) => (
+          <RecentRow key={file.id} file={file} onChoose={onChoose} />
+        ))}
+        {items.length === 0 && (
+          <Label kind="note" tone="muted" style={styles.hint}>
+            Files you open are listed here.
+          </Label>
+        )}
+      </ScrollView>
+      <View style={styles.foot}>
+        {footCommands.map((id) => (
+          <CommandRow key={id} id={id} onChoose={onChoose} />
+        ))}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+function CommandRow({ id, onChoose }: SidebarProps & { id: string }) {
+  const { title, icon, run } = useCommand(id);
+  const choose = () => {
+    onChoose();
+    run();
+  };
+  return <Row flat title={title} icon={icon} onPress={choose} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  sidebar: { flex: 1, paddingHorizontal: space.xs, backgroundColor: colors.drawer },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH,
+    paddingHorizontal: space.md,
+  },
+  newFile: { marginHorizontal: space.md, marginVertical: space.sm },
+  hint: { paddingHorizontal: space.md },
+  foot: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.line },
+}));

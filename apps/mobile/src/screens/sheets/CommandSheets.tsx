@@ -1,0 +1,106 @@
+import { chordLabel } from '@tabbed/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { keysOf } from '../../commands/keys';
+import { runCommand } from '../../commands/run';
+import { searchCommands } from '../../commands/search';
+import { commandById } from '../../commands/table';
+import { Field } from '../../components/Field';
+import { Label } from '../../components/Label';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import type { OpenDocument } from '../../documents/openDocument';
+import { useCommand } from '../../hooks/useCommand';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import type { DialogProps } from '../../state/dialogs';
+import { space } from '../../theme';
+
+interface CommandListProps {
+  ids: readonly string[];
+  document?: OpenDocument;
+  highlighted?: string;
+  onChoose(): void;
+}
+
+function CommandList({ ids, highlighted, ...rest }: CommandListProps) {
+  return (
+    <View role="menu" style={{ gap: space.sm }}>
+      {ids.map((id) => (
+        <CommandRow key={id} id={id} highlighted={id === highlighted} {...rest} />
+      ))}
+    </View>
+  );
+}
+
+type CommandRowProps = Pick<CommandListProps, 'document' | 'onChoose'> & { id: string; highlighted: boolean };
+
+function CommandRow({ id, document, highlighted, onChoose }: CommandRowProps) {
+  const workspace = useWorkspace();
+  const { title, icon, unavailable, run } = useCommand(id, document);
+  const [chord] = keysOf(workspace, commandById(id));
+  return (
+    <Row
+      role="menuitem"
+      title={title}
+      icon={icon}
+      note={unavailable}
+      detail={chord && chordLabel(chord, workspace.platform.apple)}
+      disabled={unavailable !== null}
+      highlighted={highlighted}
+      onPress={() => {
+        onChoose();
+        run();
+      }}
+    />
+  );
+}
+
+export function PaletteSheet({ answer }: DialogProps<'palette'>) {
+  const workspace = useWorkspace();
+  const [{ query, skipped }, setSearch] = useState({ query: '', skipped: 0 });
+  const close = () => answer(null);
+  const ids = searchCommands(query).map(({ id }) => id);
+  const current = ids[skipped];
+
+  const field = (
+    <Field
+      label="Search commands"
+      autoFocus
+      value={query}
+      onChangeText={(text) => setSearch({ query: text, skipped: 0 })}
+      onKeyPress={({ nativeEvent: { key } }) => {
+        const step = key === 'ArrowDown' ? 1 : key === 'ArrowUp' ? -1 : 0;
+        if (step && ids[skipped + step]) setSearch({ query, skipped: skipped + step });
+      }}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onSubmitEditing={() => {
+        if (!current) return;
+        close();
+        void runCommand(workspace, current);
+      }}
+    />
+  );
+  // The list moves up under the field as the arrow keys go down it, so the current row is always in view.
+  const inView = ids.slice(Math.max(0, skipped - 2));
+  return (
+    <Sheet label="Tabbed" title="Command palette" pinned={field} atTop onClose={close}>
+      {current ? (
+        <CommandList ids={inView} highlighted={current} onChoose={close} />
+      ) : (
+        <Label tone="muted">No command matches. Try fewer letters.</Label>
+      )}
+    </Sheet>
+  );
+}
+
+export function MenuSheet({ documentId, commands, answer }: DialogProps<'menu'>) {
+  const { tabs } = useWorkspace();
+  const [document] = useState(() => tabs.find(documentId));
+  const close = () => answer(null);
+  return (
+    <Sheet label="Document" title={document?.state.name ?? ''} onClose={close}>
+      <CommandList ids={commands} document={document} onChoose={close} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { Portal } from '@rn-primitives/portal';
+import type { ComponentType } from 'react';
+import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import type { DialogKind, DialogProps } from '../../state/dialogs';
+import { ChoiceSheet } from './ChoiceSheet';
+import { MenuSheet, PaletteSheet } from './CommandSheets';
+import { FormatSheet, ReadingSheet } from './EncodingSheets';
+
+const sheets: { [Kind in DialogKind]: ComponentType<DialogProps<Kind>> } = {
+  choice: ChoiceSheet,
+  format: FormatSheet,
+  reading: ReadingSheet,
+  palette: PaletteSheet,
+  menu: MenuSheet,
+};
+
+/** Draws the first open question above everything else. */
+export function DialogHost() {
+  const [dialog] = useStore(useWorkspace().dialogs).queue;
+  if (!dialog) return null;
+  const Current = sheets[dialog.kind] as ComponentType<typeof dialog.props>;
+  return (
+    <Portal name="dialog">
+      <Current key={dialog.id} {...dialog.props} />
+    </Portal>
+  );
+}

@@ -1,0 +1,97 @@
+import { runCommand } from '../../commands/run';
+import { Banner, type BannerAction } from '../../components/Banner';
+import { closeDocument } from '../../documents/close';
+import { describeInterruptedSave, resolveInterruptedSave } from '../../documents/interrupted';
+import { retry } from '../../documents/open';
+import type { DocumentState, OpenDocument, Problem } from '../../documents/openDocument';
+import { readOnlyReasons } from '../../documents/pageLink';
+import type { InterruptedSave } from '../../documents/safeWriter';
+import type { Workspace } from '../../documents/workspace';
+import { useActiveDocument, useDerived, useStore, useWorkspace } from '../../hooks/useWorkspace';
+
+/** What needs the user's decision: saves cut short, drafts without a tab, and the active document's file. */
+export function Banners() {
+  const { writer, tabs } = useWorkspace();
+  const { interrupted } = useStore(writer);
+  const shelved = useDerived([tabs], () => tabs.state.shelved);
+  const document = useActiveDocument();
+  return (
+    <>
+      {interrupted[0] && <InterruptedBanner save={interrupted[0]} />}
+      {shelved[0] && <ShelvedBanner document={shelved[0]} others={shelved.length - 1} />}
+      {document && <DocumentBanner document={document} />}
+    </>
+  );
+}
+
+function InterruptedBanner({ save }: { save: InterruptedSave }) {
+  const workspace = useWorkspace();
+  const action = (title: string, way: Parameters<typeof resolveInterruptedSave>[2]) => ({
+    title,
+    run: () => void resolveInterruptedSave(workspace, save, way).catch(workspace.notices.fail),
+  });
+  const actions = [
+    action('Finish save', 'finish'),
+    ...(save.oldCopy && save.found !== 'old' ? [action('Restore old file', 'restore')] : []),
+    action('Save a copy', 'save as'),
+    action('Give up', 'discard'),
+  ];
+  return <Banner tone="caution" text={describeInterruptedSave(save)} actions={actions} />;
+}
+
+function ShelvedBanner({ document, others }: { document: OpenDocument; others: number }) {
+  const workspace = useWorkspace();
+  const { name } = useStore(document);
+  const show = () => workspace.tabs.show(document);
+  const close = () => {
+    show();
+    closeDocument(workspace, document).catch(workspace.notices.fail);
+  };
+  return (
+    <Banner
+      tone="caution"
+      text={`There is an unsaved draft of ${name}${others > 0 ? `, and ${others} more` : ''}.`}
+      actions={[
+        { title: 'Restore draft', run: show },
+        { title: 'Close it', run: close },
+      ]}
+    />
+  );
+}
+
+function DocumentBanner({ document }: { document: OpenDocument }) {
+  const workspace = useWorkspace();
+  const state = useStore(document);
+  const { problem, readOnly, status } = state;
+  if (problem) {
+    const onDismiss = status === 'ready' ? () => document.set({ problem: null }) : undefined;
+    const actions = remedies(workspace, document, state, problem);
+    return <Banner tone="caution" text={problem.message} actions={actions} onDismiss={onDismiss} />;
+  }
+  return readOnly && <Banner tone="info" text={readOnlyReasons[readOnly]} />;
+}
+
+function remedies(
+  workspace: Workspace,
+  document: OpenDocument,
+  { file, status, readOnly }: DocumentState,
+  { kind }: Problem,
+): BannerAction[] {
+  const command = (title: string, id: string) => ({
+    title,
+    run: () => void runCommand(workspace, id, { document }),
+  });
+  const reconnect = async () => {
+    if (file && kind === 'denied' && !(await workspace.files.reconnect(file.uri))) {
+      throw new Error(`Access to ${file.name} wasn’t given. Use Open file to pick it again.`);
+    }
+    await retry(workspace, document);
+  };
+  const again = {
+    title: kind === 'denied' ? 'Reconnect' : 'Try again',
+    run: () => void reconnect().catch(workspace.notices.fail),
+  };
+  const saveAs = status === 'ready' && !readOnly ? [command('Save as', 'saveAs')] : [];
+  if (kind === 'changed') return [command('Reload', 'reload'), ...saveAs];
+  return kind === 'missing' ? [...saveAs, again] : [again, ...saveAs];
+}

@@ -1,0 +1,35 @@
+import { BigAction } from '../../components/BigAction';
+import { Group } from '../../components/Group';
+import { Hero } from '../../components/Hero';
+import { Column } from '../../components/Screen';
+import { useCommand } from '../../hooks/useCommand';
+import { useIsWide } from '../../hooks/useTheme';
+import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import { RecentRow } from '../../navigation/RecentRow';
+
+const RECENT_ROWS = 5;
+
+export function EmptyWorkspace() {
+  const { items } = useStore(useWorkspace().recents);
+  // The sidebar lists them already.
+  const recent = useIsWide() ? [] : items.slice(-RECENT_ROWS).reverse();
+  return (
+    <Column>
+      <Hero title="Tabbed" message="Your files, exactly as you wrote them." />
+      <Start id="newFile" note="A plain text note" primary />
+      <Start id="openFile" note="Edit it in place" />
+      {recent.length > 0 && (
+        <Group title="Recent files">
+          {recent.map((file) => (
+            <RecentRow key={file.id} file={file} />
+          ))}
+        </Group>
+      )}
+    </Column>
+  );
+}
+
+function Start({ id, ...rest }: { id: string; note: string; primary?: boolean }) {
+  const { title, icon, run } = useCommand(id);
+  return <BigAction title={title} icon={icon} onPress={() => run()} {...rest} />;
+}

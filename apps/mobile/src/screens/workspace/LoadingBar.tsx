@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { runCommand } from '../../commands/run';
+import { Button } from '../../components/Button';
+import { Label } from '../../components/Label';
+import type { OpenDocument } from '../../documents/openDocument';
+import { themedStyles } from '../../hooks/useTheme';
+import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import { corner, space } from '../../theme';
+
+/** A load that ends sooner than this shows no progress. */
+const PATIENCE_MS = 250;
+
+export function LoadingBar({ document }: { document: OpenDocument }) {
+  return useStore(document).status === 'loading' ? <Patience key={document.id} document={document} /> : null;
+}
+
+function Patience({ document }: { document: OpenDocument }) {
+  const asking = useStore(useWorkspace().dialogs).queue.length > 0;
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow && !asking ? <Progress document={document} /> : null;
+}
+
+function Progress({ document }: { document: OpenDocument }) {
+  const styles = useStyles();
+  const workspace = useWorkspace();
+  const percent = Math.round(100 * useStore(document.progress).done);
+  return (
+    <View style={styles.card}>
+      <View
+        role="progressbar"
+        aria-label="Loading"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.meter}
+      >
+        <Label kind="note">Loading {percent}%</Label>
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: `${percent}%` }]} />
+        </View>
+      </View>
+      <Button title="Cancel" onPress={() => void runCommand(workspace, 'close', { document })} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    margin: space.sm,
+    padding: space.md,
+    borderRadius: corner.md,
+    borderWidth: 1,
+    borderColor: colors.strongLine,
+    backgroundColor: colors.row,
+  },
+  meter: { flex: 1, gap: space.sm },
+  track: { height: 4, borderRadius: corner.pill, backgroundColor: colors.line },
+  fill: { height: 4, borderRadius: corner.pill, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,74 @@
+import { ScrollView } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { KeepsFocus } from '../../components/KeepsFocus';
+import { Label } from '../../components/Label';
+import { Touchable } from '../../components/Touchable';
+import { useCommand } from '../../hooks/useCommand';
+import { themedStyles } from '../../hooks/useTheme';
+
+const commandKeys = [
+  'undo',
+  'redo',
+  'tab',
+  'caretLeft',
+  'caretRight',
+  'caretUp',
+  'caretDown',
+  'cut',
+  'copy',
+  'paste',
+  'toggleComment',
+];
+const symbols = [...'{}()[]<>=;:"\'/\\|&#$_-*'];
+
+/** The keys that a phone's keyboard lacks, in a bar that rides on it. */
+export function Toolbar() {
+  const styles = useStyles();
+  const insert = useCommand('insert');
+  return (
+    <KeepsFocus>
+      <ScrollView
+        horizontal
+        role="toolbar"
+        aria-label="Editing"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        style={styles.bar}
+      >
+        {commandKeys.map((id) => (
+          <CommandKey key={id} id={id} />
+        ))}
+        {symbols.map((symbol) => (
+          <Touchable
+            key={symbol}
+            style={styles.key}
+            disabled={insert.unavailable !== null}
+            onPress={() => insert.run(symbol)}
+          >
+            <Label kind="title" tone="secondary">
+              {symbol}
+            </Label>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </KeepsFocus>
+  );
+}
+
+function CommandKey({ id }: { id: string }) {
+  const { title, icon, unavailable, run } = useCommand(id);
+  return (
+    <IconButton
+      title={title}
+      icon={icon}
+      disabled={unavailable !== null}
+      accessibilityHint={unavailable ?? undefined}
+      onPress={() => run()}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { flexGrow: 0, borderTopWidth: 1, borderColor: colors.line },
+  key: { alignItems: 'center', justifyContent: 'center' },
+}));

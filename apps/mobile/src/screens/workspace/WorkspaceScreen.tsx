@@ -1,0 +1,63 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { NoticeList } from '../../components/NoticeList';
+import { EditorFrame } from '../../editor/EditorFrame';
+import { useEditorFocus } from '../../hooks/useEditorFocus';
+import { themedStyles, useColors } from '../../hooks/useTheme';
+import { useActiveDocument, useStore, useWorkspace } from '../../hooks/useWorkspace';
+import { SideDrawer } from '../../navigation/SideDrawer';
+import { Banners } from './Banners';
+import { EmptyWorkspace } from './EmptyWorkspace';
+import { Header } from './Header';
+import { LoadingBar } from './LoadingBar';
+import { StatusBar } from './StatusBar';
+import { TabStrip } from './TabStrip';
+import { Toolbar } from './Toolbar';
+
+export function WorkspaceScreen() {
+  return <SideDrawer>{(openDrawer) => <Body onOpenDrawer={openDrawer} />}</SideDrawer>;
+}
+
+function Body({ onOpenDrawer }: { onOpenDrawer?(): void }) {
+  const styles = useStyles();
+  const { editor, notices, life } = useWorkspace();
+  const { started } = useStore(life);
+  const document = useActiveDocument();
+  useEditorFocus();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <SafeAreaView role="main" style={styles.fill}>
+        {started && <Header onOpenDrawer={onOpenDrawer} />}
+        {document && <TabStrip />}
+        <View style={document && styles.editorBack}>
+          <Banners />
+        </View>
+        <View style={styles.fill}>
+          {/* The page stays up with no tab open, so that the first document needn't wait for it. */}
+          <View style={[styles.fill, !document && styles.hidden]} aria-hidden={!document}>
+            <EditorFrame client={editor} background={useColors().card} onFailure={notices.fail} />
+          </View>
+          {started && !document && (
+            <View style={styles.cover}>
+              <EmptyWorkspace />
+            </View>
+          )}
+          <View style={styles.floating}>
+            {document && <LoadingBar document={document} />}
+            <NoticeList />
+          </View>
+        </View>
+        {started && <StatusBar />}
+        {document && <Toolbar />}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  editorBack: { backgroundColor: colors.card },
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.page },
+  floating: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+}));

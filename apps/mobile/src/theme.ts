@@ -1,0 +1,56 @@
+import { editorColors, type ColorScheme } from '@tabbed/core';
+
+const light = {
+  page: '#DDE7F0',
+  drawer: '#D2DCE7',
+  card: editorColors.light.background as string,
+  row: '#F3F7FB',
+  field: '#EAF0F6',
+  text: '#102030',
+  secondary: '#203A55',
+  muted: '#44586F',
+  accent: '#384F6A',
+  onAccent: '#FFFFFF',
+  // Dark enough to be read as text on the page.
+  good: '#066345',
+  caution: '#84440A',
+  error: '#A81F15',
+  line: 'rgba(44, 62, 88, 0.16)',
+  strongLine: 'rgba(44, 62, 88, 0.34)',
+  pressed: 'rgba(44, 62, 88, 0.12)',
+  scrim: 'rgba(16, 32, 48, 0.36)',
+};
+
+export type Colors = typeof light;
+
+const dark: Colors = {
+  page: '#000000',
+  drawer: '#0C0D10',
+  card: editorColors.dark.background,
+  row: '#1B1D21',
+  field: '#23262B',
+  text: '#F3F4F8',
+  secondary: '#D0D5DF',
+  muted: '#A6ADBA',
+  accent: '#B5BDCC',
+  onAccent: '#000000',
+  good: '#34C759',
+  caution: '#F7D27E',
+  error: '#F87171',
+  line: 'rgba(255, 255, 255, 0.12)',
+  strongLine: 'rgba(255, 255, 255, 0.28)',
+  pressed: 'rgba(255, 255, 255, 0.12)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+};
+
+export const palettes: Record<ColorScheme, Colors> = { light, dark };
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
+export const corner = { sm: 8, md: 12, lg: 16, sheet: 24, pill: 999 };
+
+/** The least height and width of anything that can be tapped. */
+export const TOUCH = 44;
+/** From this width the drawer is a fixed sidebar, and sheets float in the middle. */
+export const WIDE = 700;
+/** The widest that a column of reading or choices gets. */
+export const COLUMN = 560;
