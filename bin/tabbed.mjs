@@ -1,0 +1,34 @@
+#!/usr/bin/env node
+// Serves the desktop edition and opens it. PORT sets another port, and BROWSER=none opens nothing.
+import { spawn } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { serve } from './server.mjs';
+
+const port = Number(process.env.PORT || 7411);
+
+function fail(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+function openBrowser(url) {
+  const system = { darwin: 'open', win32: 'explorer' }[process.platform] ?? 'xdg-open';
+  spawn(process.env.BROWSER || system, [url], { stdio: 'ignore', detached: true })
+    .on('error', () => console.log('Open that address in a Chromium-based browser.'))
+    .unref();
+}
+
+if (!Number.isInteger(port) || port < 1 || port > 65535)
+  fail(`PORT must be from 1 to 65535, not “${process.env.PORT}”.`);
+
+await serve(fileURLToPath(new URL('../dist', import.meta.url)), port).catch(({ code, message }) => {
+  if (code === 'ENOENT') fail('The desktop edition hasn’t been built. Run `npm run build`.');
+  if (code !== 'EADDRINUSE') fail(message);
+  fail(
+    `Port ${port} is in use. Stop what holds it, or set PORT. Drafts belong to the address, so keep to one port.`,
+  );
+});
+
+const url = `http://127.0.0.1:${port}`;
+console.log(`Tabbed is at ${url}`);
+if (process.env.BROWSER !== 'none') openBrowser(url);
