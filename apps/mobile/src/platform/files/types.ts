@@ -74,11 +74,15 @@ export interface Files {
   pickSaveTarget(suggestedName: string): Promise<FileRef | null>;
   pickFolder(): Promise<FileRef | null>;
   /**
-   * Asks again for access to a file or folder picked earlier. Call it from a user's gesture. It asks nothing
-   * when access is held. Chromium opens files for reading only and prompts for writing at most 5 s after a
-   * gesture: `copy` asks by itself, but a save that may take longer to get there should call this first.
+   * Asks again for access to a file or folder picked earlier, if it has lapsed: a prompt on the web, the picker
+   * on phones. Says whether access is held now. Call it from a user's gesture.
    */
   reconnect(uri: string): Promise<boolean>;
+  /**
+   * Call it as the user presses Save. Chromium opens files for reading only, and prompts for writing only within
+   * 5 s of a gesture, which a large save can outlast. It never fails: a refusal shows as `denied` from `copy`.
+   */
+  prepareToWrite(uri: string): Promise<void>;
   /** Gives up the grants of everything picked earlier, except those that `uris` need. Call it at launch. */
   keepOnly(uris: readonly string[]): Promise<void>;
 

@@ -56,6 +56,14 @@ describe('on a phone', () => {
     expect(cached()).toEqual([]);
   });
 
+  it('shows no picker to reconnect a deleted file', async () => {
+    const uri = await pickFile('a.txt', 'text');
+    phone.disk.remove('a.txt');
+    phone.willPick('other.txt');
+    expect(await files().reconnect(uri)).toBe(false);
+    expect(await files().pickFiles()).toMatchObject([{ name: 'other.txt' }]);
+  });
+
   it('shares a copy under the given name', async () => {
     await files().share(await stage('text'), 'my notes #1.txt');
     expect(phone.shared).toEqual([{ name: 'my notes #1.txt', bytes: Buffer.from('text') }]);

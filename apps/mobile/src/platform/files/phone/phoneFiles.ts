@@ -76,10 +76,10 @@ export function createPhoneFiles(): Files {
   const pick = (kind: Parameters<typeof pickedFiles.pick>[0], name = '') =>
     run('the file browser', () => pickedFiles.pick(kind, name));
 
-  const isReachable = (uri: string) =>
+  const obstacleAt = (uri: string) =>
     pickedFiles.size(uri).then(
-      () => true,
-      () => false,
+      () => null,
+      (error: unknown) => explain(labelOf(uri), error).code,
     );
 
   /** Reads from a copy, since a provider may not seek and the original may change between reads. */
@@ -139,10 +139,12 @@ export function createPhoneFiles(): Files {
 
     /** A phone grants access only through its picker, so the user has to pick the same thing again. */
     async reconnect(uri) {
-      if (await isReachable(uri)) return true;
-      await pick(isFolder(uri) ? 'folder' : 'files');
-      return isReachable(uri);
+      if ((await obstacleAt(uri)) === 'denied') await pick(isFolder(uri) ? 'folder' : 'files');
+      return (await obstacleAt(uri)) === null;
     },
+
+    /** A phone's grant covers writing from the start. */
+    prepareToWrite: async () => {},
 
     keepOnly: (uris) => run('the list of picked files', () => pickedFiles.keepOnly(uris)),
 

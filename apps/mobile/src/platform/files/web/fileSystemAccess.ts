@@ -23,9 +23,9 @@ export const isReadable = async (handle: FileSystemHandle) =>
 export const errorName = (error: unknown) => (error as Partial<DOMException> | null)?.name;
 
 /** Shows Chromium's prompt unless the right is already held. False when refused, or outside a user's gesture. */
-export async function askToWrite(handle: FileSystemHandle): Promise<boolean> {
+export async function askFor(mode: AccessMode, handle: FileSystemHandle): Promise<boolean> {
   try {
-    return (await handle.requestPermission({ mode: 'readwrite' })) === 'granted';
+    return (await handle.requestPermission({ mode })) === 'granted';
   } catch (error) {
     if (errorName(error) === 'SecurityError') return false;
     throw error;

@@ -2,7 +2,7 @@ import { accessDenied, diskFull, failure, missingFile, tooLarge } from '../error
 import { FileError, type FileRef, type Files, type FolderEntry, type PrivateFolder } from '../types';
 import { isPrivate, nameOf, privateUri, WORKING_COPY } from '../uris';
 import { download, hashBlob, replaceContents } from './blobs';
-import { askToWrite, errorName, isFolder, isReadable } from './fileSystemAccess';
+import { askFor, errorName, isFolder, isReadable } from './fileSystemAccess';
 import { Grants } from './grants';
 
 const MAX_BYTES = 256 * 1024 * 1024;
@@ -150,8 +150,16 @@ export function createWebFiles(): WebFiles {
     reconnect: (uri) =>
       explained(nameOf(uri), async () => {
         const route = await (await grants()).route(uri);
-        return route ? askToWrite(route.handle) : false;
+        return route ? askFor('read', route.handle) : false;
       }),
+
+    prepareToWrite: (uri) =>
+      grants()
+        .then(async (known) => {
+          const route = await known.route(uri);
+          if (route) await askFor('readwrite', route.handle);
+        })
+        .catch(() => {}),
 
     keepOnly: (uris) => explained('the list of picked files', async () => (await grants()).keepOnly(uris)),
 
@@ -187,7 +195,7 @@ export function createWebFiles(): WebFiles {
       if (isPrivate(to)) return writePrivate(nameOf(to), [source]);
       await explained(nameOf(to), async () => {
         const target = await fileAt(to);
-        if (!(await askToWrite(target))) {
+        if (!(await askFor('readwrite', target))) {
           throw new FileError('denied', `The browser has not allowed Tabbed to change ${target.name}.`);
         }
         // Fails if the file is gone, where `createWritable` would bring it back.
