@@ -7,4 +7,5 @@ export * from './errors';
 export * from './languages';
 export * from './limits';
 export type * from './messages';
+export * from './queue';
 export * from './settings';

@@ -8,3 +8,6 @@ export const BINARY_SNIFF_BYTES = 8 * 1024;
 
 /** The page places the suggestion popup, and the app draws it. */
 export const SUGGESTION_ROW_HEIGHT = 44;
+
+/** A folder search stops after this many files. */
+export const MAX_SEARCHED_FILES = 5000;

@@ -13,6 +13,7 @@ import { actions } from './actions';
 import { HeldTexts } from './documents/heldTexts';
 import type { PageDocument } from './documents/pageDocument';
 import type { Host } from './host';
+import { Finder } from './search/finder';
 import { Panes } from './view/panes';
 import { WorkerPool } from './workers/pool';
 import { WorkerSources } from './workers/sources';
@@ -27,6 +28,7 @@ export class Page {
   readonly texts = new HeldTexts();
   readonly workerSources = new WorkerSources((name) => this.emit('needsWorker', { name }));
   readonly workers = new WorkerPool((name) => this.workerSources.load(name));
+  readonly finder: Finder = new Finder(this);
   readonly panes: Panes;
   /** Null until the app has configured the page, which it does before anything else. */
   options: PageOptions | null = null;

@@ -4,6 +4,8 @@ import { textRequests } from './documents/textRequests';
 import { cancelFormat } from './formatting/action';
 import { unpack, type Host } from './host';
 import { Page, type Handlers } from './page';
+import { fileSearchRequests } from './search/fileRequests';
+import { findRequests } from './search/findRequests';
 import { acceptSuggestion } from './suggestions';
 import { listenForChords } from './view/chords';
 import { viewRequests } from './view/viewRequests';
@@ -15,6 +17,8 @@ export function startPage(host: Host, root: HTMLElement): Page {
     ...textRequests(page),
     ...documentRequests(page),
     ...viewRequests(page),
+    ...findRequests(page),
+    ...fileSearchRequests(page),
     readDefinitions: ({ file }) => page.workers.run('definition', unpack(file)),
     cancelFormat: () => cancelFormat(page),
     acceptSuggestion: ({ label }) => acceptSuggestion(page.panes.active.view, label),

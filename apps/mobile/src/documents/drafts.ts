@@ -1,6 +1,6 @@
+import { Queue } from '@tabbed/core';
 import type { EditorClient } from '../editor/client';
 import type { Statement } from '../platform/database/database';
-import { Queue } from '../platform/queue';
 import { putRecord, type Records } from '../state/records';
 import { deleteDocument, DOCUMENT_KIND, putHistory, putJournal, putPiece } from './draftTables';
 import type { Journal } from './journal';

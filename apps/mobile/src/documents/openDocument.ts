@@ -1,5 +1,4 @@
-import { sameFormat, type Position } from '@tabbed/core';
-import { Queue } from '../platform/queue';
+import { Queue, sameFormat, type Position } from '@tabbed/core';
 import { Store } from '../state/store';
 import type { Journal } from './journal';
 import type { DocumentFacts, DocumentRecord } from './record';

@@ -2,20 +2,28 @@ import type { Chunk } from '../chunk';
 import type { ImportedDefinition } from '../languages';
 import type { AssistEvents, AssistRequests } from './assist';
 import type { DocumentEvents, DocumentRequests } from './documents';
+import type { FileSearchRequests, FindEvents, FindRequests } from './search';
 import type { TextRequests } from './text';
 import type { ViewEvents, ViewRequests } from './view';
 
 export type * from './actions';
 export type * from './assist';
 export type * from './documents';
+export type * from './search';
 export type * from './text';
 export type * from './view';
 
 /** Everything that the app can ask of the page. The page starts on requests in the order they were sent. */
-export type PageRequests = TextRequests & DocumentRequests & ViewRequests & AssistRequests & LifeRequests;
+export type PageRequests = TextRequests &
+  DocumentRequests &
+  ViewRequests &
+  AssistRequests &
+  FindRequests &
+  FileSearchRequests &
+  LifeRequests;
 
 /** Everything that the page tells the app unasked. */
-export type PageEvents = DocumentEvents & ViewEvents & AssistEvents & LifeEvents;
+export type PageEvents = DocumentEvents & ViewEvents & AssistEvents & FindEvents & LifeEvents;
 
 interface LifeRequests {
   /** The languages in a Notepad++ definition file. Fails, naming the element, unless all are sound. */

@@ -21,6 +21,7 @@ export function commonExtensions(page: Page): Extension {
     // CodeMirror marks line breaks with U+FFFF when it reads the DOM, so a real one must not be drawn.
     highlightSpecialChars({ addSpecialChars: /\uffff/ }),
     dropCursor(),
+    page.finder.extension,
     suggestionPopup((list) => page.emit('suggestions', list)),
     // With spellcheck off, iOS also stops making smart quotes and dashes.
     EditorView.contentAttributes.of({ spellcheck: 'false', autocorrect: 'off', autocapitalize: 'off' }),

@@ -89,6 +89,7 @@ export class Panes {
         pane.clear();
       }
     }
+    this.page.finder.follow();
     if (this.focusWanted && this.active.document) {
       this.focusWanted = false;
       if (!this.active.view.hasFocus) this.active.view.focus();

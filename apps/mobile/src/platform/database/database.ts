@@ -1,4 +1,4 @@
-import { Queue } from '../queue';
+import { Queue } from '@tabbed/core';
 import { migrations } from './schema';
 
 type Value = string | number | null;

@@ -1,0 +1,72 @@
+import { MEGABYTE, Queue, type FileSearchRequests, type HeldFile } from '@tabbed/core';
+import { unpack } from '../host';
+import type { Handlers, Page } from '../page';
+import type { FileBytes, FileJob } from './fileJobs';
+import { sniff } from './fileText';
+import { withTimeLimit } from './timeLimit';
+
+const PIECE_BYTES = MEGABYTE / 2;
+
+const restarted = () => new Error('The editor restarted. Try again.');
+
+export function fileSearchRequests(page: Page): Handlers<keyof FileSearchRequests> {
+  const held = new Map<string, Uint8Array[]>();
+  // Jobs take turns in one worker, and a job's time limit starts with its turn.
+  const queue = new Queue();
+  let controller = new AbortController();
+
+  function run<Result>(job: FileJob): Promise<Result> {
+    const { signal } = controller;
+    return queue.run(() =>
+      withTimeLimit(signal, (limited) => page.workers.run('search-files', job, limited)),
+    );
+  }
+
+  function whole({ key, size, encoding }: HeldFile): FileBytes {
+    const pieces = held.get(key) ?? [];
+    // A page that started in the middle of a file has only its end, which must never be taken for all of it.
+    if (pieces.reduce((sum, { length }) => sum + length, 0) !== size) throw restarted();
+    const bytes = new Uint8Array(size);
+    let at = 0;
+    for (const piece of pieces) {
+      bytes.set(piece, at);
+      at += piece.length;
+    }
+    return { bytes, encoding };
+  }
+
+  return {
+    addBytes({ key, chunk }) {
+      const bytes = unpack(chunk);
+      const earlier = held.get(key);
+      held.set(key, [...(earlier ?? []), bytes]);
+      return earlier !== undefined || sniff(bytes) !== null;
+    },
+
+    takeBytes({ key, from }) {
+      const [bytes] = held.get(key) ?? [];
+      if (!bytes) throw restarted();
+      const to = from + PIECE_BYTES;
+      return { chunk: page.host.pack(bytes.subarray(from, to)), next: to < bytes.length ? to : null };
+    },
+
+    releaseBytes: ({ key }) => void held.delete(key),
+
+    searchFile: ({ source, ...job }) =>
+      run({ ...job, source: 'id' in source ? page.document(source.id).text.toString() : whole(source) }),
+
+    async replaceInFile({ file, ...job }) {
+      const { bytes, count } = await run<{ bytes: Uint8Array; count: number }>({
+        ...job,
+        source: whole(file),
+      });
+      held.set(file.key, [bytes]);
+      return count;
+    },
+
+    stopFileSearch() {
+      controller.abort(new Error('The search was stopped.'));
+      controller = new AbortController();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { serve } from '../workers/serve';
+import { findJobs } from './findJobs';
+
+serve(findJobs());

@@ -1,0 +1,209 @@
+import { isolateHistory } from '@codemirror/commands';
+import { Prec, type Extension } from '@codemirror/state';
+import { EditorView, keymap } from '@codemirror/view';
+import { messageOf, Queue, type FindStatus, type Query } from '@tabbed/core';
+import type { Page } from '../page';
+import { landmarksOf } from './landmarks';
+import { markMatches, matchMarks } from './marks';
+import type { Range } from './section';
+import { SectionWorker } from './sectionWorker';
+import { sameRange, TextMatches } from './textMatches';
+
+/** How long typing must rest before the text is searched again. */
+const TYPING_REST_MS = 200;
+/** A count that comes sooner than this takes the old one's place with nothing in between. */
+const PATIENCE_MS = 200;
+
+const unknown: FindStatus = { total: null, current: null, error: null };
+
+/** A query's matches in the text of a view. */
+interface Search {
+  view: EditorView;
+  matches: TextMatches;
+  /** Throws once the pane, its text or the query is another, so that no stale result is ever used. */
+  fresh<Result>(work: Promise<Result>): Promise<Result>;
+}
+
+class Stale extends Error {}
+
+/** Find and replace in the active pane. */
+export class Finder {
+  private readonly worker: SectionWorker;
+  /** The user's steps run in order, each from where the one before left the selection. */
+  private readonly steps = new Queue();
+  private readonly updates = new Queue();
+  private query: Query | null = null;
+  private matches: TextMatches | null = null;
+  private status = unknown;
+  private marked: EditorView | null = null;
+  private timer?: ReturnType<typeof setTimeout>;
+  private updateWaits = false;
+
+  constructor(private readonly page: Page) {
+    this.worker = new SectionWorker(page.workers);
+  }
+
+  get extension(): Extension {
+    const close = () => {
+      if (this.query) this.page.emit('command', { command: 'closeFind' });
+      return this.query !== null;
+    };
+    return [
+      matchMarks,
+      EditorView.updateListener.of(({ docChanged, viewportChanged, selectionSet, focusChanged }) => {
+        if (docChanged || viewportChanged || selectionSet || focusChanged) this.follow();
+      }),
+      Prec.lowest(keymap.of([{ key: 'Escape', run: close }])),
+    ];
+  }
+
+  get isOnMatch(): boolean {
+    return this.status.current !== null;
+  }
+
+  async find(query: Query | null): Promise<void> {
+    this.query = query;
+    this.matches?.stop();
+    this.matches = null;
+    if (!query?.pattern) {
+      this.worker.release();
+      return this.clear(unknown);
+    }
+    await this.step(async ({ view, matches, fresh }) => {
+      select(view, await fresh(matches.after(view.state.selection.main.from)));
+    });
+  }
+
+  async next(backwards: boolean): Promise<void> {
+    await this.step(async ({ view, matches, fresh }) => {
+      const { main } = view.state.selection;
+      select(view, await fresh(backwards ? matches.before(main.from) : matches.after(main.to, main)));
+    });
+  }
+
+  /** Replaces the selection if it is a match, and selects the next. */
+  async replace(replacement: string): Promise<number | null> {
+    const replaced = this.step(async ({ view, matches, fresh }) => {
+      const { main } = view.state.selection;
+      const match = await fresh(matches.after(main.from));
+      if (!match || !sameRange(match, main)) return 0;
+      const { edits } = await fresh(matches.edits({ replacement, only: match.from, landmarks: [] }));
+      const anchor = edits[0] ? match.from + edits[0].insert.length : match.to;
+      view.dispatch({ changes: edits, selection: { anchor }, ...replacing });
+      return 1;
+    });
+    await this.next(false);
+    return replaced;
+  }
+
+  replaceAll(replacement: string): Promise<number | null> {
+    return this.step(async ({ view, matches, fresh }) => {
+      const { count, edits } = await fresh(matches.edits({ replacement, landmarks: landmarksOf(this.page) }));
+      view.dispatch({ changes: edits, ...replacing });
+      return count;
+    });
+  }
+
+  /** Says that the active pane, or what it shows, may have changed. A pattern that failed isn't run unasked. */
+  follow(): void {
+    if (!this.query?.pattern || this.status.error) return;
+    clearTimeout(this.timer);
+    if (this.matches?.text === this.page.view?.state.doc) this.update();
+    else this.timer = setTimeout(() => this.update(), TYPING_REST_MS);
+  }
+
+  /** Null if the step was dropped, or failed. */
+  private step<Result>(work: (search: Search) => Promise<Result>): Promise<Result | null> {
+    const { query } = this;
+    const { document } = this.page.panes.active;
+    return this.steps.run(async () => {
+      if (query !== this.query || document !== this.page.panes.active.document) return null;
+      if (this.status.error) this.report(unknown);
+      const result = await this.attempt(work);
+      if (result !== null) this.update();
+      return result;
+    });
+  }
+
+  /** Brings the marks and the count up to date. Calls made while one waits its turn add nothing to it. */
+  private update(): void {
+    if (this.updateWaits) return;
+    this.updateWaits = true;
+    void this.updates.run(async () => {
+      this.updateWaits = false;
+      if (this.status.error) return;
+      await this.attempt(async ({ view, matches, fresh }) => {
+        const ranges: Range[] = [];
+        for (const visible of view.visibleRanges) ranges.push(...(await fresh(matches.within(visible))));
+        this.mark(view, ranges);
+        this.report({ ...(await fresh(matches.count(view.state.selection.main))), error: null });
+      });
+    });
+  }
+
+  private async attempt<Result>(work: (search: Search) => Promise<Result>): Promise<Result | null> {
+    const search = this.search();
+    if (!search) return null;
+    const slow = setTimeout(() => this.report(unknown), PATIENCE_MS);
+    try {
+      return await work(search);
+    } catch (error) {
+      if (error instanceof Stale || search.matches.stopped) return null;
+      search.matches.stop();
+      this.clear({ ...unknown, error: messageOf(error) });
+      return null;
+    } finally {
+      clearTimeout(slow);
+    }
+  }
+
+  private search(): Search | null {
+    const { query, page } = this;
+    const { view, document } = page.panes.active;
+    if (!query?.pattern || !document) return null;
+    const text = view.state.doc;
+    if (this.matches?.text !== text || this.matches.stopped) {
+      this.matches?.stop();
+      this.matches = new TextMatches(text, query, this.worker);
+    }
+    const { matches } = this;
+    return {
+      view,
+      matches,
+      async fresh(work) {
+        const result = await work;
+        const moved = page.view !== view || page.panes.active.document !== document;
+        if (moved || matches.stopped || view.state.doc !== text) throw new Stale();
+        return result;
+      },
+    };
+  }
+
+  private mark(view: EditorView | null, ranges: Range[]): void {
+    if (this.marked && this.marked !== view) markMatches(this.marked, []);
+    if (view) markMatches(view, ranges);
+    this.marked = view;
+  }
+
+  private clear(status: FindStatus): void {
+    clearTimeout(this.timer);
+    this.mark(null, []);
+    this.report(status);
+  }
+
+  private report(status: FindStatus): void {
+    if (JSON.stringify(status) !== JSON.stringify(this.status)) this.page.emit('found', status);
+    this.status = status;
+  }
+}
+
+const replacing = { userEvent: 'input.replace', annotations: isolateHistory.of('full') };
+
+function select(view: EditorView, match: Range | undefined): void {
+  if (!match) return;
+  view.dispatch({
+    selection: { anchor: match.from, head: match.to },
+    effects: EditorView.scrollIntoView(match.from, { yMargin: view.defaultLineHeight * 2, xMargin: 80 }),
+    userEvent: 'select.search',
+  });
+}

@@ -1,0 +1,4 @@
+import { serve } from '../workers/serve';
+import { runFileJob } from './fileJobs';
+
+serve(runFileJob);

@@ -1,0 +1,101 @@
+import type { Query } from '@tabbed/core';
+import { matchesIn, replacer } from './matcher';
+
+/** How many matches are kept on each side of the place asked about. The rest are only counted. */
+export const NEARBY = 4000;
+/** The first matches are each a change of their own. CodeMirror is slow to apply many, so later ones merge. */
+const SEPARATE_EDITS = 200;
+const MERGED_GAP = 256;
+const MERGED_LENGTH = 32 * 1024;
+
+/** Whole lines of a document, starting at offset `from`. */
+export interface Section {
+  text: string;
+  from: number;
+  last: boolean;
+}
+
+export interface Range {
+  from: number;
+  to: number;
+}
+
+export interface Edit extends Range {
+  insert: string;
+}
+
+/** A run of a section's matches: `ranges[0]` is number `first` of its `count`, counting from 0. */
+export interface Nearby {
+  count: number;
+  first: number;
+  ranges: Range[];
+}
+
+/** The end of a section belongs to the next, which starts there. */
+const owns = ({ text, last }: Section, match: RegExpExecArray) => last || match.index < text.length;
+
+export function matchesNear(section: Section, query: Query, position: number): Nearby {
+  const size = 2 * NEARBY;
+  const ring = new Uint32Array(2 * size);
+  let count = 0;
+  let kept = 0;
+  let ahead = 0;
+  for (const match of matchesIn(section.text, query)) {
+    if (!owns(section, match)) break;
+    count++;
+    const from = section.from + match.index;
+    if (from >= position && ahead++ >= NEARBY) continue;
+    const slot = 2 * (kept++ % size);
+    ring[slot] = from;
+    ring[slot + 1] = from + match[0].length;
+  }
+  const first = Math.max(0, kept - size);
+  const ranges = Array.from({ length: kept - first }, (_, index) => {
+    const slot = 2 * ((first + index) % size);
+    return { from: ring[slot]!, to: ring[slot + 1]! };
+  });
+  return { count, first, ranges };
+}
+
+export interface Replacing {
+  replacement: string;
+  /** Replaces just the match that starts here. */
+  only?: number;
+  /** Ascending offsets that must map through the edits as if each match were replaced alone. */
+  landmarks: number[];
+}
+
+export function replacementEdits(
+  section: Section,
+  query: Query,
+  { replacement, only, landmarks }: Replacing,
+): { count: number; edits: Edit[] } {
+  const { text, from: offset } = section;
+  const replace = replacer(query, replacement);
+  const edits: Edit[] = [];
+  let count = 0;
+  let landmark = 0;
+  for (const match of matchesIn(text, query, (only ?? offset) - offset)) {
+    if (!owns(section, match)) break;
+    count++;
+    const from = offset + match.index;
+    const to = from + match[0].length;
+    const insert = replace(match);
+    const previous = edits.at(-1);
+    while (previous && (landmarks[landmark] ?? Infinity) < previous.from) landmark++;
+    const merges =
+      previous &&
+      edits.length > SEPARATE_EDITS &&
+      from - previous.to < MERGED_GAP &&
+      to - previous.from < MERGED_LENGTH &&
+      (landmarks[landmark] ?? Infinity) > to;
+    if (merges) {
+      previous.insert += text.slice(previous.to - offset, match.index) + insert;
+      previous.to = to;
+    } else if (insert !== match[0]) {
+      edits.push({ from, to, insert });
+    }
+    if (only !== undefined) break;
+  }
+  return { count, edits };
+}
