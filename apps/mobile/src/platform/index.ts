@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { workers } from '@tabbed/editor/assets';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { router } from 'expo-router';
 import { Platform as OS } from 'react-native';
 import { readAsset } from './assets';
@@ -25,6 +26,7 @@ export const platform: Platform = {
     return readAsset(asset);
   },
   newId: randomUUID,
+  haptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => {}),
   apple: OS.OS === 'ios' || (OS.OS === 'web' && /Mac|iPhone|iPad/.test(navigator.userAgent)),
   navigate: (path) => (path === '/' ? router.dismissTo('/') : router.navigate(path)),
 };

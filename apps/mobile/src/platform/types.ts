@@ -15,6 +15,8 @@ export interface Platform {
   /** The source of one of the editor page's workers. */
   loadWorker(name: string): Promise<string>;
   newId(): string;
+  /** A light tap, on a device that can give one. */
+  haptic(): void;
   /** Shortcuts use Cmd for Ctrl. */
   apple: boolean;
   /** Goes to a route. */
