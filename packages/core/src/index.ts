@@ -1,3 +1,4 @@
+export * from './bookmarks';
 export * from './chords';
 export * from './chunk';
 export * from './editorColors';
@@ -6,6 +7,7 @@ export * from './entitlement';
 export * from './errors';
 export * from './languages';
 export * from './limits';
+export * from './macros';
 export type * from './messages';
 export * from './queue';
 export * from './settings';

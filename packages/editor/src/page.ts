@@ -14,6 +14,7 @@ import { HeldTexts } from './documents/heldTexts';
 import type { PageDocument } from './documents/pageDocument';
 import type { Host } from './host';
 import { Finder } from './search/finder';
+import { Recorder } from './macros/recorder';
 import { Panes } from './view/panes';
 import { WorkerPool } from './workers/pool';
 import { WorkerSources } from './workers/sources';
@@ -29,6 +30,7 @@ export class Page {
   readonly workerSources = new WorkerSources((name) => this.emit('needsWorker', { name }));
   readonly workers = new WorkerPool((name) => this.workerSources.load(name));
   readonly finder: Finder = new Finder(this);
+  readonly recorder = new Recorder();
   readonly panes: Panes;
   /** Null until the app has configured the page, which it does before anything else. */
   options: PageOptions | null = null;
@@ -58,7 +60,9 @@ export class Page {
 
   /** Runs an action in the active pane. */
   async act(action: ActionId, text?: string): Promise<void> {
-    if (this.view) await actions[action](this.view, { page: this, text });
+    const { view } = this;
+    if (view)
+      await this.recorder.act(view.state, action, text, () => actions[action](view, { page: this, text }));
   }
 
   /** Runs an action for a key or gesture, which has no caller to take an error. */

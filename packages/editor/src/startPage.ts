@@ -1,4 +1,5 @@
 import { messageOf, type AppMessage } from '@tabbed/core';
+import { bookmarkRequests } from './bookmarks';
 import { documentRequests } from './documents/documentRequests';
 import { textRequests } from './documents/textRequests';
 import { cancelFormat } from './formatting/action';
@@ -8,6 +9,8 @@ import { fileSearchRequests } from './search/fileRequests';
 import { findRequests } from './search/findRequests';
 import { acceptSuggestion } from './suggestions';
 import { listenForChords } from './view/chords';
+import { listenForGestures } from './view/gestures';
+import { toolRequests } from './view/toolRequests';
 import { viewRequests } from './view/viewRequests';
 
 /** Draws the editor in `root` and serves the app's requests. */
@@ -19,6 +22,8 @@ export function startPage(host: Host, root: HTMLElement): Page {
     ...viewRequests(page),
     ...findRequests(page),
     ...fileSearchRequests(page),
+    ...toolRequests(page),
+    ...bookmarkRequests(page),
     readDefinitions: ({ file }) => page.workers.run('definition', unpack(file)),
     cancelFormat: () => cancelFormat(page),
     acceptSuggestion: ({ label }) => acceptSuggestion(page.panes.active.view, label),
@@ -37,6 +42,7 @@ export function startPage(host: Host, root: HTMLElement): Page {
   }
 
   listenForChords(page, root);
+  listenForGestures(page, root);
   host.listen(answer);
   page.emit('ready', null);
   return page;

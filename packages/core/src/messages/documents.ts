@@ -1,3 +1,4 @@
+import type { Bookmark } from '../bookmarks';
 import type { PerPane } from '../settings';
 
 /** A pane's selection and the first character in view, as offsets. */
@@ -28,6 +29,8 @@ export interface DocumentRequests {
     savedVersion: number | null;
     history: UndoHistory | null;
     positions: PerPane<Position | null>;
+    /** By their lines once the changes are replayed. */
+    bookmarks?: readonly Bookmark[];
     /** Replace the open document only if it is still at this version. */
     replaces?: number;
   }): { start: string } | null;

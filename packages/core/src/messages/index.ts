@@ -4,6 +4,7 @@ import type { AssistEvents, AssistRequests } from './assist';
 import type { DocumentEvents, DocumentRequests } from './documents';
 import type { FileSearchRequests, FindEvents, FindRequests } from './search';
 import type { TextRequests } from './text';
+import type { BookmarkRequests, ToolEvents, ToolRequests } from './tools';
 import type { ViewEvents, ViewRequests } from './view';
 
 export type * from './actions';
@@ -11,6 +12,7 @@ export type * from './assist';
 export type * from './documents';
 export type * from './search';
 export type * from './text';
+export type * from './tools';
 export type * from './view';
 
 /** Everything that the app can ask of the page. The page starts on requests in the order they were sent. */
@@ -20,10 +22,12 @@ export type PageRequests = TextRequests &
   AssistRequests &
   FindRequests &
   FileSearchRequests &
+  ToolRequests &
+  BookmarkRequests &
   LifeRequests;
 
 /** Everything that the page tells the app unasked. */
-export type PageEvents = DocumentEvents & ViewEvents & AssistEvents & FindEvents & LifeEvents;
+export type PageEvents = DocumentEvents & ViewEvents & AssistEvents & FindEvents & ToolEvents & LifeEvents;
 
 interface LifeRequests {
   /** The languages in a Notepad++ definition file. Fails, naming the element, unless all are sound. */

@@ -1,12 +1,16 @@
 import type { ActionId } from '@tabbed/core';
+import { bookmarkActions } from '../bookmarks';
 import { format } from '../formatting/action';
 import { foldAll, toggleComment, toggleFold, unfoldAll } from '../languages';
+import { lineActions } from '../lines';
 import { suggest } from '../suggestions';
 import { basicActions } from './basic';
 import type { Action } from './types';
 
 export const actions: Record<ActionId, Action> = {
   ...basicActions,
+  ...lineActions,
+  ...bookmarkActions,
   format,
   suggest,
   toggleComment,

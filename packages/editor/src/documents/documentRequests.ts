@@ -6,9 +6,10 @@ import { PageDocument } from './pageDocument';
 export function documentRequests(page: Page): Handlers<keyof DocumentRequests> {
   const { texts } = page;
   return {
-    open({ key, replaces, ...stored }) {
+    open({ key, replaces, bookmarks = [], ...stored }) {
       if (replaces !== undefined && page.document(stored.id).version !== replaces) return null;
       const opened = PageDocument.restore(key === null ? Text.empty : texts.get(key), stored);
+      opened.bookmarks.set(bookmarks, opened.text);
       page.panes.install(opened);
       return { start: opened.text.sliceString(0, SNIFF_LENGTH) };
     },

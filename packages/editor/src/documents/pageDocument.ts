@@ -1,5 +1,6 @@
 import { ChangeSet, type EditorState, type StateEffect, type Text } from '@codemirror/state';
 import type { PaneIndex, ParamsOf, PerPane, Position } from '@tabbed/core';
+import { Bookmarks } from '../bookmarks/bookmarks';
 import { SharedHistory } from './sharedHistory';
 
 /** A document as one pane last showed it. */
@@ -8,7 +9,7 @@ export interface Parked {
   scroll: StateEffect<unknown>;
 }
 
-type Stored = Omit<ParamsOf<'open'>[0], 'key' | 'replaces'>;
+type Stored = Omit<ParamsOf<'open'>[0], 'key' | 'replaces' | 'bookmarks'>;
 
 export class PageDocument {
   /** The text that the file holds, where that is known. */
@@ -18,6 +19,7 @@ export class PageDocument {
   /** Where each pane starts, if it has nothing parked. */
   readonly positions: [Position | null, Position | null];
   readonly parked: [Parked | null, Parked | null] = [null, null];
+  readonly bookmarks = new Bookmarks();
   lastEditedIn: PaneIndex | null = null;
 
   private constructor(

@@ -15,6 +15,8 @@ const stepJson = new WeakMap<ChangeSet, string>();
 /** A document's text and its one undo history, kept apart from the states of the panes that show it. */
 export class SharedHistory {
   private state: EditorState;
+  /** The state before the open group's first change, and all of its changes as one. */
+  private group: { start?: EditorState; changes?: ChangeSet } | null = null;
 
   constructor(text: Text, json?: string) {
     const restored = json
@@ -38,6 +40,10 @@ export class SharedHistory {
   record(edit: Transaction): void {
     const before = edit.startState.selection;
     if (!this.state.selection.eq(before)) this.state = this.state.update({ selection: before }).state;
+    if (this.group) {
+      this.group.start ??= this.state;
+      this.group.changes = this.group.changes?.compose(edit.changes) ?? edit.changes;
+    }
     const isolate = edit.annotation(isolateHistory);
     this.state = this.state.update({
       changes: edit.changes,
@@ -48,6 +54,21 @@ export class SharedHistory {
     }).state;
   }
 
+  /** Makes one step of all that is recorded until the function that it gives is called. */
+  beginGroup(): () => void {
+    this.endGroup();
+    this.group = {};
+    return () => this.endGroup();
+  }
+
+  private endGroup(): void {
+    const { start, changes } = this.group ?? {};
+    this.group = null;
+    if (!start) return;
+    const { selection } = this.state;
+    this.state = start.update({ changes, selection, annotations: isolateHistory.of('full') }).state;
+  }
+
   /** Adds a stored change. */
   replay(changes: ChangeSet): void {
     this.state = this.state.update({ changes }).state;
@@ -55,6 +76,7 @@ export class SharedHistory {
 
   /** Takes a step back or forward, and gives it for the panes to follow. */
   travel(direction: 'undo' | 'redo'): Transaction | null {
+    this.endGroup();
     let step: Transaction | null = null;
     (direction === 'undo' ? undo : redo)({
       state: this.state,

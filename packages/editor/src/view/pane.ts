@@ -1,8 +1,10 @@
 import { EditorSelection, EditorState, type Extension, type Transaction } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { PaneIndex, Position } from '@tabbed/core';
+import { bookmarkGutter } from '../bookmarks/gutter';
 import type { PageDocument, Parked } from '../documents/pageDocument';
 import type { Page } from '../page';
+import { Caption } from './caption';
 import { commonExtensions } from './extensions';
 import { reportReadOnlyInput } from './readOnlyInput';
 import { configuration, reconfiguration, type Setup } from './setup';
@@ -13,6 +15,7 @@ const SCROLL_REST_MS = 200;
 /** One view, which shows one document at a time. Every change that the user makes passes `dispatch`. */
 export class Pane {
   readonly view: EditorView;
+  readonly caption: Caption;
   document: PageDocument | null = null;
   private readonly extensions: Extension;
   /** The first character in view, as last measured. Measuring on each keystroke would force a layout. */
@@ -24,7 +27,13 @@ export class Pane {
     readonly index: PaneIndex,
     readonly element: HTMLElement,
   ) {
-    this.extensions = [commonExtensions(page), reportReadOnlyInput(() => this.reportBlocked())];
+    this.caption = new Caption(element);
+    this.extensions = [
+      reportReadOnlyInput(() => this.reportBlocked()),
+      page.recorder.extension,
+      commonExtensions(page),
+      bookmarkGutter(() => this.document?.bookmarks),
+    ];
     this.view = new EditorView({ dispatchTransactions: (transactions) => this.dispatch(transactions) });
     this.view.scrollDOM.addEventListener('scroll', () => {
       clearTimeout(this.scrollTimer);
@@ -44,6 +53,10 @@ export class Pane {
       return;
     }
     this.park();
+    // A document's first showing in this pane starts where the other pane has it, or had it.
+    const other = this.page.panes.other(this);
+    document.positions[this.index] ??=
+      other.document === document ? other.position : document.positions[other.index];
     const { state, scroll } = document.parked[this.index] ?? this.start(document, setup);
     document.parked[this.index] = null;
     this.document = document;
@@ -72,6 +85,7 @@ export class Pane {
     const edit = view.state.update({ changes: step.changes, userEvent: direction, filter: false, ...caret });
     this.publish(document, edit);
     view.update([edit]);
+    this.page.recorder.observe(edit);
     this.reportPosition();
   }
 
@@ -95,6 +109,7 @@ export class Pane {
       }
     }
     view.update(transactions);
+    for (const transaction of transactions) this.page.recorder.observe(transaction);
     if (transactions.some(({ docChanged, selection }) => docChanged || selection)) this.reportPosition();
   }
 
@@ -106,6 +121,8 @@ export class Pane {
       change: JSON.stringify(edit.changes),
       modified,
     });
+    if (document.bookmarks.follow(edit))
+      this.page.emit('bookmarks', { id, bookmarks: document.bookmarks.all });
     const other = this.page.panes.other(this);
     if (other.document === document) other.follow(edit);
     else document.follow(other.index, edit.changes);

@@ -38,7 +38,7 @@ export class Panes {
   }
 
   arrange(arrangement: Arrangement): void {
-    const hadFocus = this.active.view.hasFocus;
+    const hadFocus = this.panes.some(({ view }) => view.hasFocus);
     this.arrangement = arrangement;
     this.focusWanted ||= hadFocus;
     this.refresh();
@@ -82,6 +82,11 @@ export class Panes {
         display: mode === 'single' && pane.index !== activePane ? 'none' : 'flex',
         background: colors.background,
       });
+      pane.caption.show(
+        mode === 'single' ? undefined : wanted?.name,
+        pane.index === activePane,
+        options.scheme,
+      );
       if (document) {
         const readOnly = wanted.readOnly || document.partial;
         pane.show(document, { ...options, ...wanted, readOnly, code: this.languages.get(wanted.language) });
@@ -98,7 +103,7 @@ export class Panes {
 
   private createPane(index: PaneIndex): Pane {
     const element = this.root.appendChild(document.createElement('div'));
-    Object.assign(element.style, { flex: '1 1 0', minWidth: '0', minHeight: '0' });
+    Object.assign(element.style, { flex: '1 1 0', flexDirection: 'column', minWidth: '0', minHeight: '0' });
     const activate = () => {
       if (index === this.arrangement.activePane) return;
       this.arrangement = { ...this.arrangement, activePane: index };

@@ -22,7 +22,7 @@ function createTheme(scheme: ColorScheme): Extension {
     '.cm-activeLine': { background: 'none' },
     '&.cm-focused .cm-activeLine': { background: colors.activeLine },
     '.cm-gutters': { color: colors.gutter, background: colors.background, border: 'none' },
-    '.cm-lineNumbers .cm-gutterElement': { padding: '0 4px 0 12px' },
+    '.cm-lineNumbers .cm-gutterElement': { padding: '0 4px 0 2px' },
     '.cm-activeLineGutter': { color: colors.text, background: 'none' },
     '.cm-specialChar': { color: colors.gutter },
   };

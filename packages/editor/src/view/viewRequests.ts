@@ -1,8 +1,6 @@
-import { EditorView } from '@codemirror/view';
 import type { ViewRequests } from '@tabbed/core';
 import type { Handlers, Page } from '../page';
-
-const clamp = (value: number, max: number) => Math.max(1, Math.min(value, max));
+import { moveCaret } from './moveCaret';
 
 export function viewRequests(page: Page): Handlers<keyof ViewRequests> {
   return {
@@ -16,15 +14,12 @@ export function viewRequests(page: Page): Handlers<keyof ViewRequests> {
     act: ({ action, text }) => page.act(action, text),
 
     goTo({ line, column }) {
-      const { view } = page;
-      if (!view) return;
-      const { from, length } = view.state.doc.line(clamp(line, view.state.doc.lines));
-      const anchor = from + clamp(column, length + 1) - 1;
-      view.dispatch({ selection: { anchor }, effects: EditorView.scrollIntoView(anchor, { y: 'center' }) });
+      if (page.view) moveCaret(page.view, line, column);
     },
 
     selectedText() {
       const state = page.view?.state;
+      if (state) page.recorder.copied(state);
       return state?.sliceDoc(state.selection.main.from, state.selection.main.to) ?? '';
     },
 

@@ -1,0 +1,52 @@
+import type { ChangeDesc, Text } from '@codemirror/state';
+
+/** Where a line is after a change. `guessed` says that its text was overwritten, so it may be elsewhere. */
+export interface Followed {
+  line: number;
+  guessed: boolean;
+}
+
+/**
+ * Follows some lines through a change. A line goes where its first visible character goes. If that was
+ * overwritten, as by a sort, it goes to the nearest line of the new text that reads the same, or else keeps
+ * its place among the lines written.
+ */
+export function followLines(lines: number[], before: Text, after: Text, changes: ChangeDesc): Followed[] {
+  const ranges: { fromA: number; toA: number; fromB: number; toB: number }[] = [];
+  changes.iterChangedRanges((fromA, toA, fromB, toB) => ranges.push({ fromA, toA, fromB, toB }), true);
+  const wanted = new Map<string, number[]>();
+
+  const places = lines.map((number) => {
+    const { from, text } = before.line(number);
+    const start = from + Math.max(0, text.search(/\S/));
+    const range = ranges.find(({ fromA, toA }) => fromA <= start && start < toA);
+    if (!range) {
+      // Typing on an empty line, or pressing Enter there, leaves its mark where it is.
+      const line = after.lineAt(changes.mapPos(start, text ? 1 : -1)).number;
+      const rewritten = ranges.length > 1 && changes.touchesRange(from, from + text.length) !== false;
+      return { line, text: rewritten ? text.trim() : '', guessed: rewritten };
+    }
+    const offset = number - before.lineAt(range.fromA).number;
+    const line = Math.min(after.lineAt(range.fromB).number + offset, after.lineAt(range.toB).number);
+    return { line, text: text.trim(), guessed: true };
+  });
+
+  const lost = places.filter(({ line, text }) => text && after.line(line).text.trim() !== text);
+  for (const { text } of lost) wanted.set(text, []);
+  for (const { fromB, toB } of lost.length > 0 ? ranges : []) {
+    let number = after.lineAt(fromB).number;
+    for (const text of after.iterLines(number, after.lineAt(toB).number + 1)) {
+      wanted.get(text.trim())?.push(number);
+      number++;
+    }
+  }
+  for (const place of lost) place.line = nearest(wanted.get(place.text)!, place.line);
+  return places.map(({ line, guessed }) => ({ line, guessed }));
+}
+
+function nearest(lines: number[], to: number): number {
+  return lines.reduce(
+    (best, line) => (Math.abs(line - to) < Math.abs(best - to) ? line : best),
+    lines[0] ?? to,
+  );
+}

@@ -1,0 +1,74 @@
+import type { ChangeSpec, EditorState, Text } from '@codemirror/state';
+import { splitsPair } from '../surrogates';
+
+/** A run of whole lines, without the line break after the last. */
+export interface Block {
+  from: number;
+  to: number;
+  lines: string[];
+}
+
+/** CodeMirror applies changes one by one, so past about this many, neighbours are sent as one. */
+const MOST_CHANGES = 2000;
+
+/** The first and last line that the selection is on. One that ends at the start of a line leaves it out. */
+export function selectedLines({ doc, selection }: EditorState): [first: number, last: number] {
+  const { from, to, empty } = selection.main;
+  const last = doc.lineAt(to);
+  return [doc.lineAt(from).number, !empty && last.from === to ? last.number - 1 : last.number];
+}
+
+/** The selected lines, or all of them. What follows a final line break is not a line. */
+export function targetBlock(state: EditorState): Block {
+  const { doc, selection } = state;
+  const lastOfAll = doc.lines > 1 && doc.line(doc.lines).length === 0 ? doc.lines - 1 : doc.lines;
+  const [first, last] = selection.main.empty ? [1, lastOfAll] : selectedLines(state);
+  return { from: doc.line(first).from, to: doc.line(last).to, lines: [...doc.iterLines(first, last + 1)] };
+}
+
+/** Removes whole lines with one line break each, so that a text which ends without one still does. */
+export function removal(doc: Text, from: number, to: number): { from: number; to: number } {
+  return to < doc.length ? { from, to: to + 1 } : { from: Math.max(0, from - 1), to };
+}
+
+/** The changes that give each line of the block its new text. Null removes a line. */
+export function rewrite(doc: Text, block: Block, next: readonly (string | null)[]): ChangeSpec[] {
+  const { lines } = block;
+  const differing = lines.reduce((count, line, index) => count + Number(line !== next[index]), 0);
+  const reach = Math.floor(lines.length / MOST_CHANGES) * Number(differing > MOST_CHANGES);
+  const changes: ChangeSpec[] = [];
+  let from = block.from;
+  for (let first = 0; first < lines.length;) {
+    let end = first + 1;
+    const differs = lines[first] !== next[first];
+    if (differs) {
+      end = Math.min(lines.length, end + reach);
+      while (next[end] === null) end++;
+    }
+    const before = lines.slice(first, end).join('\n');
+    if (differs) {
+      const kept = next.slice(first, end).filter((line) => line !== null);
+      const to = from + before.length;
+      changes.push(kept.length > 0 ? replacement(from, before, kept.join('\n')) : removal(doc, from, to));
+    }
+    from += before.length + 1;
+    first = end;
+  }
+  return changes;
+}
+
+/** Leaves out what both texts start and end with, so that carets there stay put. */
+function replacement(from: number, before: string, after: string): ChangeSpec {
+  const most = Math.min(before.length, after.length);
+  let [head, tail] = [0, 0];
+  while (head < most && before[head] === after[head]) head++;
+  while (head + tail < most && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+  // No end of a change may split a surrogate pair, since a caret can land there.
+  if (splitsPair(before, head)) head--;
+  if (splitsPair(before, before.length - tail)) tail--;
+  return {
+    from: from + head,
+    to: from + before.length - tail,
+    insert: after.slice(head, after.length - tail),
+  };
+}

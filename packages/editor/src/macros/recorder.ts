@@ -1,0 +1,130 @@
+import { Prec, type EditorState, type Extension, type Transaction } from '@codemirror/state';
+import { EditorView, runScopeHandlers } from '@codemirror/view';
+import type { ActionId, MacroStep } from '@tabbed/core';
+import { Recording } from './recording';
+
+/** Keys that mean something even where they do nothing, such as Home at the start of a line. */
+const EDITING_KEY = /^(Arrow.*|Home|End|Page(Up|Down)|Enter|Backspace|Delete)$/;
+
+/** Turns what the user does in a pane into steps that make sense at any caret, and in any language. */
+export class Recorder {
+  private recording: Recording | null = null;
+  /** The transactions of the step under way, which are no steps themselves. */
+  private within: Transaction[] | null = null;
+
+  start({ doc, selection }: EditorState): void {
+    this.recording = new Recording(doc.lineAt(selection.main.head).length === 0);
+  }
+
+  stop(): MacroStep[] {
+    const steps = this.recording?.finish() ?? [];
+    this.recording = null;
+    return steps;
+  }
+
+  /** Runs an action, which becomes a step unless it fails. */
+  async act(
+    state: EditorState,
+    action: ActionId,
+    text: string | undefined,
+    run: () => unknown,
+  ): Promise<void> {
+    if (!this.recording || this.within || action === 'undo' || action === 'redo') return void (await run());
+    const step = action === 'insert' ? this.insertion(text ?? '') : { command: action, args: { text } };
+    const withdraw = this.recording.add(step, state.doc);
+    try {
+      await this.asOneStep(run).result;
+    } catch (error) {
+      withdraw();
+      throw error;
+    }
+  }
+
+  copied({ doc, selection: { main } }: EditorState): void {
+    if (!this.recording || main.empty) return;
+    this.recording.copied = doc.sliceString(main.from, main.to);
+    this.recording.add({ command: 'copy', args: {} }, doc);
+  }
+
+  /** Hears of each transaction, and keeps those that no key or action accounts for. */
+  observe(edit: Transaction): void {
+    if (!this.recording) return;
+    if (edit.isUserEvent('undo')) this.recording.undo(edit.startState.doc, edit.newDoc);
+    else if (edit.isUserEvent('redo')) this.recording.redo(edit.newDoc);
+    else if (this.within) this.within.push(edit);
+    else this.addEdit(edit);
+  }
+
+  readonly extension: Extension = Prec.highest([
+    EditorView.domEventHandlers({ keydown: (event, view) => this.press(view, event) }),
+    EditorView.domEventObservers({
+      copy: (_, { state }) => this.copied(state),
+      cut: (_, { state }) => this.copied(state),
+    }),
+    // Taken before brackets are paired, so that a playback pairs them only where the language does.
+    EditorView.inputHandler.of((view, from, to, text, insert) => {
+      const { doc, selection } = view.state;
+      if (!this.recording || this.within || from !== selection.main.from || to !== selection.main.to)
+        return false;
+      this.recording.add({ command: 'type', args: { text } }, doc);
+      this.asOneStep(() => input(view, text, insert));
+      return true;
+    }),
+  ]);
+
+  private press(view: EditorView, event: KeyboardEvent): boolean {
+    if (!this.recording || this.within) return false;
+    const { doc } = view.state;
+    const { result: handled, transactions } = this.asOneStep(() => runScopeHandlers(view, event, 'editor'));
+    const completion = transactions.find((edit) => edit.isUserEvent('input.complete'));
+    const moved = transactions.some(({ docChanged, selection }) => docChanged || selection);
+    const { key, ctrlKey, metaKey, altKey, shiftKey } = event;
+    if (completion) this.addEdit(completion);
+    else if (moved || (transactions.length === 0 && EDITING_KEY.test(key))) {
+      this.recording.add(
+        { command: 'key', args: { press: { key, ctrlKey, metaKey, altKey, shiftKey } } },
+        doc,
+      );
+    }
+    return handled;
+  }
+
+  private asOneStep<Result>(run: () => Result): { result: Result; transactions: Transaction[] } {
+    const transactions = (this.within = []);
+    try {
+      return { result: run(), transactions };
+    } finally {
+      this.within = null;
+    }
+  }
+
+  private insertion(text: string): MacroStep {
+    return text === this.recording?.copied
+      ? { command: 'paste', args: {} }
+      : { command: 'insert', args: { text } };
+  }
+
+  /** Pastes, cuts, suggestions and an input method's corrections. Other changes aren't tied to the caret. */
+  private addEdit(edit: Transaction): void {
+    if (!['input.type', 'input.paste', 'input.complete', 'delete'].some((event) => edit.isUserEvent(event)))
+      return;
+    const { doc, selection } = edit.startState;
+    const { main } = selection;
+    const steps: MacroStep[] = [];
+    edit.changes.iterChanges((from, to, _from, end, inserted) => {
+      const text = inserted.toString();
+      const [before, after, caret] = [main.from - from, to - main.to, edit.newSelection.main.head - end];
+      if (edit.isUserEvent('delete.cut') && main.empty) steps.push({ command: 'deleteLine', args: {} });
+      else if (text && !before && !after && !caret) steps.push(this.insertion(text));
+      else steps.push({ command: 'replace', args: { text, before, after, caret } });
+    });
+    if (steps.length === 1) this.recording?.add(steps[0]!, doc);
+  }
+}
+
+/** Types over the selection as the keyboard does: the language may pair a bracket, or step over one. */
+export function input(view: EditorView, text: string, insert: () => Transaction): void {
+  const { from, to } = view.state.selection.main;
+  const handlers = view.state.facet(EditorView.inputHandler);
+  if (!handlers.some((handle) => handle(view, from, to, text, insert))) view.dispatch(insert());
+}

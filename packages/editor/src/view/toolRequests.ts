@@ -1,0 +1,14 @@
+import type { ToolRequests } from '@tabbed/core';
+import { play } from '../macros/player';
+import type { Handlers, Page } from '../page';
+import { statistics } from '../statistics';
+
+export function toolRequests(page: Page): Handlers<keyof ToolRequests> {
+  const state = () => page.panes.active.view.state;
+  return {
+    startRecording: () => page.recorder.start(state()),
+    stopRecording: () => page.recorder.stop(),
+    playMacro: ({ steps }) => play(page, steps),
+    statistics: () => statistics(state()),
+  };
+}
