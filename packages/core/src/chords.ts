@@ -38,3 +38,37 @@ export function chordLabel(chord: string, apple: boolean): string {
   const label = chord.replace('Mod', apple ? 'Cmd' : 'Ctrl').replace('Arrow', '');
   return apple ? label.replace('Alt', 'Option') : label;
 }
+
+const editingChords: Record<string, string> = {
+  'Mod+C': 'Copy',
+  'Mod+Insert': 'Copy',
+  'Mod+X': 'Cut',
+  'Shift+Delete': 'Cut',
+  'Mod+V': 'Paste',
+  'Mod+Shift+V': 'Paste',
+  'Shift+Insert': 'Paste',
+  'Mod+Z': 'Undo',
+  'Mod+A': 'Select all',
+};
+
+const systemChords = {
+  any: /^(Mod\+(Shift\+)?[QT]|.*\+(Tab|Escape))$/,
+  apple: /^(Mod\+(Alt\+)?([HM]|Space)|Mod\+(Shift\+)?`|Mod\+Shift\+[345]|Mod\+Ctrl\+([FQ]|Space))$/,
+  other: /^(Alt\+(F4|Space)|Mod\+Alt\+Delete|.*Meta\+.*)$/,
+};
+
+const caretChords = {
+  any: /^Mod\+(Shift\+)?(ArrowLeft|ArrowRight|Home|End|Backspace|Delete)$/,
+  apple: /^((Shift\+)?Alt\+(ArrowLeft|ArrowRight|Backspace|Delete)|Mod\+(Shift\+)?Arrow(Up|Down))$/,
+};
+
+/** What a chord is kept for, as in "reserved for Copy". Null if a command may take it. */
+export function reservedFor(chord: string, apple: boolean): string | null {
+  const editing = editingChords[chord];
+  if (editing) return editing;
+  if (systemChords.any.test(chord) || systemChords[apple ? 'apple' : 'other'].test(chord))
+    return 'the system';
+  const typed = !/^(Shift\+)?F\d+$|(Mod|Ctrl|Alt)\+/.test(chord);
+  const moves = caretChords.any.test(chord) || (apple && caretChords.apple.test(chord));
+  return typed || moves ? 'typing and moving the caret' : null;
+}

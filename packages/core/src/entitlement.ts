@@ -18,11 +18,19 @@ export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 export type AccessState =
   { kind: 'unlocked' | 'not-started' | 'expired' } | { kind: 'trial'; remainingMs: number };
 
+export const trialEnd = (trialStartedAt: string) => Date.parse(trialStartedAt) + TRIAL_MS;
+
 export function accessAt({ fullUnlock, trialStartedAt, latestTime }: Entitlement, now: number): AccessState {
   if (fullUnlock) return { kind: 'unlocked' };
   if (trialStartedAt === null) return { kind: 'not-started' };
-  const remainingMs = Date.parse(trialStartedAt) + TRIAL_MS - Math.max(now, latestTime);
+  const remainingMs = trialEnd(trialStartedAt) - Math.max(now, latestTime);
   return remainingMs >= 0 ? { kind: 'trial', remainingMs } : { kind: 'expired' };
 }
 
 export const isLocked = ({ kind }: AccessState) => kind === 'not-started' || kind === 'expired';
+
+/** The stores' product id of the one-time purchase that lifts the lock. */
+export const FULL_UNLOCK = 'full_unlock';
+
+/** The product ids of the optional modules on sale. */
+export const moduleIds: readonly string[] = [];

@@ -20,7 +20,7 @@ export function configurePage(workspace: Workspace): void {
     sent = json;
     editor.tell('configure', options);
   };
-  for (const store of [settings, access, life]) store.subscribe(configure);
+  for (const store of [settings, workspace.shortcuts, access, life]) store.subscribe(configure);
   editor.on('ready', () => {
     sent = '';
     configure();

@@ -43,4 +43,6 @@ export const viewCommands: Command[] = [
   stepTab('nextTab', 'Next tab', 'chevron-forward', 'Alt+PageDown', 1),
   stepTab('previousTab', 'Previous tab', 'chevron-back', 'Alt+PageUp', -1),
   goTo('showUnlock', 'Trial and unlock', 'lock-open-outline', '/unlock'),
+  { ...goTo('showSettings', 'Settings', 'settings-outline', '/settings'), keys: ['Mod+,'] },
+  goTo('showShortcuts', 'Shortcuts', 'keypad-outline', '/shortcuts'),
 ];

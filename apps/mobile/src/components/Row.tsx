@@ -21,6 +21,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   flat?: boolean;
   /** Small text at the end. */
   detail?: string;
+  /** Something to draw after that. */
+  end?: ReactElement;
 }
 
 /** One choice in a sheet or list: icon tile, title, note and tick. */
@@ -33,6 +35,7 @@ export function Row({
   destructive,
   flat,
   detail,
+  end,
   style,
   ...rest
 }: RowProps) {
@@ -68,6 +71,7 @@ export function Row({
           {detail}
         </Label>
       ) : null}
+      {end}
       {selected && <Icon name="checkmark-circle" tone="text" />}
     </Touchable>
   );

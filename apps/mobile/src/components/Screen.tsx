@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -27,15 +28,15 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** Any screen but the workspace: a header that leads back to it, over a column. */
+/** Any screen but the workspace: a header that leads back, over a column. */
 export function Screen({ title, children }: ScreenProps) {
   const styles = useStyles();
-  const { platform, life } = useWorkspace();
+  const { life } = useWorkspace();
   const { started } = useStore(life);
   return (
     <SafeAreaView style={styles.page}>
       <View style={styles.header}>
-        <IconButton title="Back" icon="chevron-back" tone="text" onPress={() => platform.navigate('/')} />
+        <IconButton title="Back" icon="chevron-back" tone="text" onPress={() => router.back()} />
         <Label kind="title" role="heading">
           {title}
         </Label>

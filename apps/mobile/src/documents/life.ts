@@ -13,6 +13,7 @@ export async function startWorkspace(workspace: Workspace): Promise<void> {
     access.entitlement.load(),
   ]);
   access.tick();
+  workspace.purchases.listen();
   restoreSession(workspace);
   keepSession(workspace);
   linkPage(workspace);

@@ -13,7 +13,9 @@ import { Access } from '../state/access';
 import { Dialogs } from '../state/dialogs';
 import { Notices } from '../state/notices';
 import { Preference } from '../state/preference';
+import { Purchases } from '../state/purchases';
 import { Records } from '../state/records';
+import { shortcutSchema } from '../state/shortcut';
 import { Store } from '../state/store';
 import { Catalogue } from './catalogue';
 import { Drafts } from './drafts';
@@ -37,6 +39,7 @@ export function createWorkspace(platform: Platform) {
   const preference = <Value extends object>(key: string, schema: v.GenericSchema<unknown, Value>) =>
     new Preference(platform.storage, key, schema, warn('preferences', 'Settings can’t be stored.'));
   const layout = preference('layout', paneLayoutSchema);
+  const entitlement = preference('entitlement', entitlementSchema);
 
   return {
     platform,
@@ -50,9 +53,9 @@ export function createWorkspace(platform: Platform) {
     /** `started` once the stored state is read; `foreground` while the user can see the app. */
     life: new Store({ started: false, foreground: true, systemScheme: 'light' as ColorScheme }),
     settings: preference('settings', settingsSchema),
-    access: new Access(preference('entitlement', entitlementSchema), dialogs, () =>
-      platform.navigate('/unlock'),
-    ),
+    access: new Access(entitlement, dialogs, () => platform.navigate('/unlock')),
+    purchases: new Purchases(platform.billing, entitlement),
+    shortcuts: records.list('shortcut', shortcutSchema),
     catalogue: new Catalogue(),
     tabs: new Tabs(layout),
     recents: records.list('recent', recentFileSchema),

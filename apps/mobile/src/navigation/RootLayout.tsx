@@ -7,6 +7,7 @@ import { Platform, useColorScheme, View } from 'react-native';
 import { Hero } from '../components/Hero';
 import { schemeOf, type Workspace } from '../documents/workspace';
 import { fontAssets } from '../fonts';
+import { useAppearance } from '../hooks/useAppearance';
 import { useChords } from '../hooks/useChords';
 import { useDevice } from '../hooks/useDevice';
 import { SchemeContext, themedStyles, useColors } from '../hooks/useTheme';
@@ -44,6 +45,7 @@ export function RootLayout() {
 function Themed({ workspace }: { workspace: Workspace }) {
   const scheme = useDerived([workspace.settings, workspace.life], () => schemeOf(workspace));
   useDevice(workspace);
+  useAppearance(useStore(workspace.settings).theme, scheme);
   useChords();
   return (
     <SchemeContext value={scheme}>

@@ -12,7 +12,7 @@ import { space, TOUCH } from '../theme';
 import { RecentRow } from './RecentRow';
 
 const openCommands = ['openFile'];
-const footCommands = ['showUnlock'];
+const footCommands = ['showUnlock', 'showSettings'];
 
 interface SidebarProps {
   /** Closes the drawer. */

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { workers } from '@tabbed/editor/assets';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
@@ -6,14 +5,17 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { router } from 'expo-router';
 import { Platform as OS } from 'react-native';
 import { readAsset } from './assets';
+import { billing } from './billing';
 import { openDatabase } from './database/open';
 import { files } from './files';
+import { storage } from './storage';
 import type { Platform } from './types';
 
 export const platform: Platform = {
   files,
+  billing,
   openDatabase,
-  storage: AsyncStorage,
+  storage,
   clipboard: {
     read: () => Clipboard.getStringAsync(),
     async write(text) {

@@ -1,3 +1,4 @@
+import type { Billing } from './billing/types';
 import type { Connection } from './database/database';
 import type { Files } from './files/types';
 
@@ -9,6 +10,7 @@ export interface KeyValueStorage {
 /** All that the app takes from the device. Tests bring their own. */
 export interface Platform {
   files: Files;
+  billing: Billing;
   openDatabase(): Promise<Connection>;
   storage: KeyValueStorage;
   clipboard: { read(): Promise<string>; write(text: string): Promise<void> };

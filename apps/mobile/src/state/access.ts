@@ -1,7 +1,10 @@
-import { accessAt, isLocked, type AccessState, type Entitlement } from '@tabbed/core';
+import { accessAt, isLocked, trialEnd, type AccessState, type Entitlement } from '@tabbed/core';
 import type { Dialogs } from './dialogs';
 import type { Preference } from './preference';
 import { Store } from './store';
+
+/** How often the time is recorded while the app is open. */
+const TICK_MS = 15_000;
 
 /** The lock: whether editing and saving are allowed now. */
 export class Access extends Store<{ status: AccessState; locked: boolean }> {
@@ -17,6 +20,28 @@ export class Access extends Store<{ status: AccessState; locked: boolean }> {
   /** Records the time, which may end the trial. */
   tick(): void {
     this.entitlement.set({ latestTime: this.now() });
+  }
+
+  /** Keeps recording the time, and locks at the moment that the trial ends. Gives a function that stops it. */
+  watchClock(): () => void {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const schedule = () => {
+      const { trialStartedAt } = this.entitlement.state;
+      const running = trialStartedAt && this.state.status.kind === 'trial';
+      const untilLocked = running ? trialEnd(trialStartedAt) + 1 - Date.now() : Infinity;
+      clearTimeout(timer);
+      timer = setTimeout(look, Math.min(TICK_MS, untilLocked));
+    };
+    const look = () => {
+      this.tick();
+      schedule();
+    };
+    const unsubscribe = this.subscribe(schedule);
+    schedule();
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
   }
 
   startTrial(): void {

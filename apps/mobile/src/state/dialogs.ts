@@ -35,6 +35,8 @@ export interface DialogKinds {
   /** Picks how to read a file. The first candidate is preselected. */
   reading(props: { name: string; message: string; candidates: Candidate[] }): Candidate;
   palette(props: object): null;
+  /** Changes a command's keys. */
+  shortcut(props: { commandId: string }): null;
   /** Some commands, by id, to run on one document. */
   menu(props: { documentId: string; commands: readonly string[] }): null;
 }

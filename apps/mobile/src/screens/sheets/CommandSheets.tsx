@@ -1,16 +1,14 @@
-import { chordLabel } from '@tabbed/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { keysOf } from '../../commands/keys';
 import { runCommand } from '../../commands/run';
 import { searchCommands } from '../../commands/search';
-import { commandById } from '../../commands/table';
 import { Field } from '../../components/Field';
 import { Label } from '../../components/Label';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import type { OpenDocument } from '../../documents/openDocument';
 import { useCommand } from '../../hooks/useCommand';
+import { useShortcutLabel } from '../../hooks/useShortcutLabel';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { DialogProps } from '../../state/dialogs';
 import { space } from '../../theme';
@@ -35,16 +33,15 @@ function CommandList({ ids, highlighted, ...rest }: CommandListProps) {
 type CommandRowProps = Pick<CommandListProps, 'document' | 'onChoose'> & { id: string; highlighted: boolean };
 
 function CommandRow({ id, document, highlighted, onChoose }: CommandRowProps) {
-  const workspace = useWorkspace();
   const { title, icon, unavailable, run } = useCommand(id, document);
-  const [chord] = keysOf(workspace, commandById(id));
+  const shortcut = useShortcutLabel(id);
   return (
     <Row
       role="menuitem"
       title={title}
       icon={icon}
       note={unavailable}
-      detail={chord && chordLabel(chord, workspace.platform.apple)}
+      detail={shortcut}
       disabled={unavailable !== null}
       highlighted={highlighted}
       onPress={() => {

@@ -1,0 +1,112 @@
+import type { Settings } from '@tabbed/core';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Label } from '../../components/Label';
+import { Row } from '../../components/Row';
+import { themedStyles } from '../../hooks/useTheme';
+import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import type { Option } from '../../state/dialogs';
+import { corner, space } from '../../theme';
+
+type NameOf<Value> = {
+  [Name in keyof Settings]: Settings[Name] extends Value ? Name : never;
+}[keyof Settings];
+
+function useSetting<Name extends keyof Settings>(name: Name) {
+  const { settings } = useWorkspace();
+  return [useStore(settings)[name], (value: Settings[Name]) => settings.set({ [name]: value })] as const;
+}
+
+interface SwitchRowProps {
+  name: NameOf<boolean>;
+  title: string;
+  note?: string;
+}
+
+/** The whole row is the switch, which makes a target big enough for a thumb. */
+export function SwitchRow({ name, ...words }: SwitchRowProps) {
+  const styles = useStyles();
+  const [on, set] = useSetting(name);
+  const track = (
+    <View style={[styles.track, on && styles.trackOn]}>
+      <View style={[styles.thumb, on && styles.thumbOn]} />
+    </View>
+  );
+  return <Row flat {...words} role="switch" aria-checked={on} end={track} onPress={() => set(!on)} />;
+}
+
+interface ChoiceRowProps<Name extends keyof Settings> {
+  name: Name;
+  title: string;
+  options: Option<Settings[Name]>[];
+}
+
+export function ChoiceRow<Name extends keyof Settings>({ name, title, options }: ChoiceRowProps<Name>) {
+  const { dialogs } = useWorkspace();
+  const [value, set] = useSetting(name);
+  const current = options.find((option) => JSON.stringify(option.value) === JSON.stringify(value));
+  const choose = async () => {
+    const marked = options.map((option) => ({ ...option, selected: option === current }));
+    const chosen = await dialogs.choose({ label: 'Settings', title, options: marked });
+    if (chosen !== null) set(chosen);
+  };
+  return <OpeningRow title={title} detail={current?.title} onPress={() => void choose()} />;
+}
+
+/** A row that leads to a sheet or another screen. */
+export function OpeningRow(props: { title: string; detail?: string; onPress(): void }) {
+  const chevron = <Icon name="chevron-forward" size={16} tone="muted" />;
+  return <Row flat {...props} accessibilityHint={props.detail} end={chevron} />;
+}
+
+interface StepperRowProps {
+  name: NameOf<number>;
+  title: string;
+  range: { min: number; max: number };
+}
+
+export function StepperRow({ name, title, range: { min, max } }: StepperRowProps) {
+  const [value, set] = useSetting(name);
+  const noun = title.toLowerCase();
+  return (
+    <View role="group" aria-label={title} style={stepper.row}>
+      <Label style={stepper.title}>{title}</Label>
+      <IconButton
+        title={`Decrease ${noun}`}
+        icon="remove"
+        disabled={value <= min}
+        onPress={() => set(value - 1)}
+      />
+      <Label kind="strong" aria-live="polite" style={stepper.value}>
+        {value}
+      </Label>
+      <IconButton
+        title={`Increase ${noun}`}
+        icon="add"
+        disabled={value >= max}
+        onPress={() => set(value + 1)}
+      />
+    </View>
+  );
+}
+
+const stepper = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+  title: { flex: 1 },
+  value: { minWidth: space.xxl, textAlign: 'center' },
+});
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    width: 44,
+    padding: 3,
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: colors.field,
+  },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 18, height: 18, borderRadius: corner.pill, backgroundColor: colors.muted },
+  thumbOn: { backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,77 @@
+import { encodingChoices, encodingName, fontSizeRange, indentSizeRange, lineEndings } from '@tabbed/core';
+import { Group } from '../../components/Group';
+import { Screen } from '../../components/Screen';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { ChoiceRow, OpeningRow, StepperRow, SwitchRow } from './SettingRows';
+
+const screens = [
+  { title: 'Shortcuts', path: '/shortcuts' },
+  { title: 'Languages', path: '/languages' },
+  { title: 'Macros', path: '/macros' },
+  { title: 'Trial and unlock', path: '/unlock' },
+];
+
+export function SettingsScreen() {
+  const { platform } = useWorkspace();
+  return (
+    <Screen title="Settings">
+      <Group title="Display">
+        <ChoiceRow
+          name="theme"
+          title="Appearance"
+          options={[
+            { value: 'light', title: 'Light', icon: 'sunny-outline' },
+            { value: 'dark', title: 'Dark', icon: 'moon-outline' },
+            { value: 'system', title: 'System', icon: 'contrast-outline' },
+          ]}
+        />
+        <StepperRow name="fontSize" title="Font size" range={fontSizeRange} />
+        <ChoiceRow
+          name="wordWrap"
+          title="Word wrap"
+          options={[
+            { value: 'prose', title: 'Text and Markdown' },
+            { value: 'always', title: 'Always' },
+            { value: 'never', title: 'Never' },
+          ]}
+        />
+        <SwitchRow name="showWhitespace" title="Show whitespace" />
+      </Group>
+      <Group title="Editing">
+        <ChoiceRow
+          name="useTabs"
+          title="Indent with"
+          options={[
+            { value: false, title: 'Spaces' },
+            { value: true, title: 'Tabs' },
+          ]}
+        />
+        <StepperRow name="indentSize" title="Indent size" range={indentSizeRange} />
+        <SwitchRow name="completion" title="Completion" note="In code, never in plain text" />
+      </Group>
+      <Group title="Files">
+        <ChoiceRow
+          name="defaultEncoding"
+          title="Default encoding"
+          options={encodingChoices().map((value) => ({ value, title: encodingName(value) }))}
+        />
+        <ChoiceRow
+          name="defaultLineEnding"
+          title="Default line ending"
+          options={lineEndings.map((value) => ({ value, title: value }))}
+        />
+        <SwitchRow
+          name="autoDetectLanguage"
+          title="Detect language"
+          note="From a file’s name and first line"
+        />
+        <SwitchRow name="restoreSession" title="Restore session" note="Unsaved drafts are kept either way" />
+      </Group>
+      <Group title="More">
+        {screens.map(({ title, path }) => (
+          <OpeningRow key={path} title={title} onPress={() => platform.navigate(path)} />
+        ))}
+      </Group>
+    </Screen>
+  );
+}
