@@ -17,20 +17,25 @@ const types = {
   '.ico': 'image/x-icon',
 };
 
-/** The files under `folder`, by URL path. Nothing else is ever served. */
-async function listFiles(folder) {
+/** The files under `folder`, by URL path, less hidden files and links. Nothing else is ever served. */
+export async function listFiles(folder) {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  const paths = entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+  const paths = entries
+    .filter((entry) => entry.isFile() && !entry.name.startsWith('.'))
+    .map((entry) => join(entry.parentPath, entry.name));
   return new Map(paths.map((path) => [`/${relative(folder, path).split(sep).join('/')}`, path]));
 }
 
 /** Serves a built app on loopback. Rejects if the port is taken. */
 export async function serve(folder, port) {
-  const files = await listFiles(folder);
-  const server = createServer((request, response) => {
+  let files = await listFiles(folder);
+  const server = createServer(async (request, response) => {
     const path = request.url.split('?')[0].replaceAll('%40', '@');
     // A path with no extension is one of the app's routes.
-    const file = files.get(extname(path) ? path : '/index.html');
+    const wanted = extname(path) ? path : '/index.html';
+    // The app may have been rebuilt meanwhile, or be in the middle of it.
+    if (!files.has(wanted)) files = await listFiles(folder).catch(() => files);
+    const file = files.get(wanted);
     if (!file) return response.writeHead(404).end('Not found');
     response.writeHead(200, {
       'Content-Type': types[extname(file)] ?? 'application/octet-stream',

@@ -1,9 +1,27 @@
 // Builds the desktop edition into dist/.
-import { join } from 'node:path';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { build } from 'esbuild';
+import { manifestFiles } from './desktop/manifest.mjs';
+import { writeServiceWorker } from './desktop/offline.mjs';
 import { root, run } from './setup.mjs';
+
+const dist = join(root, 'dist');
+
+/** The table is TypeScript, which Node 20 can't import. */
+async function readLanguages() {
+  const entryPoints = [join(root, 'packages/core/src/languages/table.ts')];
+  const { outputFiles } = await build({ entryPoints, bundle: true, write: false, format: 'esm' });
+  return (await import(`data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`)).builtInLanguages;
+}
 
 run('node', ['packages/editor/build.mjs']);
 run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', '../../dist'], {
   cwd: join(root, 'apps/mobile'),
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
+for (const [path, text] of Object.entries(manifestFiles(await readLanguages()))) {
+  await mkdir(dirname(join(dist, path)), { recursive: true });
+  await writeFile(join(dist, path), text);
+}
+await writeServiceWorker(dist);

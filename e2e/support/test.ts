@@ -31,7 +31,8 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   app: async ({ origin, stored, device }, use, info) => {
-    const app = await new App(origin, device).launch();
+    // Storing the whole build in every profile would only slow the run. desktop.spec.ts allows it.
+    const app = await new App(origin, { serviceWorkers: 'block', ...device }).launch();
     await app.store({ entitlement: trialStarted(), ...stored });
     await use(await app.visit());
     if (info.status !== info.expectedStatus) await app.page.screenshot({ path: info.outputPath('last.png') });

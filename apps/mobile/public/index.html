@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#000000" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>Tabbed</title>
     <style>
       html,

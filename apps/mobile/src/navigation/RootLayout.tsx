@@ -9,6 +9,7 @@ import { schemeOf, type Workspace } from '../documents/workspace';
 import { fontAssets } from '../fonts';
 import { useAppearance } from '../hooks/useAppearance';
 import { useChords } from '../hooks/useChords';
+import { useDesktop } from '../hooks/useDesktop';
 import { useDevice } from '../hooks/useDevice';
 import { SchemeContext, themedStyles, useColors } from '../hooks/useTheme';
 import { useDerived, useStore, useWorkspace, WorkspaceContext } from '../hooks/useWorkspace';
@@ -47,6 +48,7 @@ function Themed({ workspace }: { workspace: Workspace }) {
   useDevice(workspace);
   useAppearance(useStore(workspace.settings).theme, scheme);
   useChords();
+  useDesktop();
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

@@ -1,6 +1,7 @@
 /** The parts of Chromium's File System Access API that TypeScript's DOM library leaves out. */
 declare global {
   interface Window {
+    launchQueue?: { setConsumer(consumer: (launch: { files: readonly FileSystemHandle[] }) => void): void };
     showOpenFilePicker(options: { multiple: boolean }): Promise<FileSystemFileHandle[]>;
     showSaveFilePicker(options: { suggestedName: string }): Promise<FileSystemFileHandle>;
     showDirectoryPicker(options: { mode: AccessMode }): Promise<FileSystemDirectoryHandle>;
@@ -12,6 +13,11 @@ declare global {
 }
 
 type AccessMode = 'read' | 'readwrite';
+
+export const NEEDS_FILE_ACCESS =
+  'This browser cannot edit files in place. Use one with the File System Access API, such as Chrome or Edge.';
+
+export const hasFileAccess = () => typeof window.showOpenFilePicker === 'function';
 
 export const isFolder = (handle: FileSystemHandle): handle is FileSystemDirectoryHandle =>
   handle.kind === 'directory';

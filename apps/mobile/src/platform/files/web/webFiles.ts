@@ -2,7 +2,14 @@ import { accessDenied, diskFull, failure, missingFile, tooLarge } from '../error
 import { FileError, type FileRef, type Files, type FolderEntry, type PrivateFolder } from '../types';
 import { isPrivate, nameOf, privateUri, WORKING_COPY } from '../uris';
 import { download, hashBlob, replaceContents } from './blobs';
-import { askFor, errorName, isFolder, isReadable } from './fileSystemAccess';
+import {
+  askFor,
+  errorName,
+  hasFileAccess,
+  isFolder,
+  isReadable,
+  NEEDS_FILE_ACCESS,
+} from './fileSystemAccess';
 import { Grants } from './grants';
 
 const MAX_BYTES = 256 * 1024 * 1024;
@@ -44,12 +51,7 @@ async function explained<T>(label: string, action: () => Promise<T>): Promise<T>
 
 /** Null when the user cancels. */
 async function pick<T>(show: () => Promise<T>): Promise<T | null> {
-  if (!window.showOpenFilePicker) {
-    throw new FileError(
-      'failed',
-      'This browser cannot edit files in place. Use one with the File System Access API, such as Chrome or Edge.',
-    );
-  }
+  if (!hasFileAccess()) throw new FileError('failed', NEEDS_FILE_ACCESS);
   try {
     return await show();
   } catch (error) {
