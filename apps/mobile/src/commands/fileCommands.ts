@@ -7,7 +7,7 @@ import { reload, reopenWithEncoding } from '../documents/reread';
 import { save, saveAs } from '../documents/save';
 import { documentCommand, type Command } from './types';
 
-const needsFile = ({ document }: { document: OpenDocument }) =>
+export const needsFile = ({ document }: { document: OpenDocument }) =>
   document.state.file ? null : 'not saved yet';
 
 export const fileCommands: Command[] = [

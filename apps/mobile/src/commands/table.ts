@@ -1,5 +1,7 @@
 import { editCommands } from './editCommands';
 import { fileCommands } from './fileCommands';
+import { findCommands } from './findCommands';
+import { folderCommands } from './folderCommands';
 import type { Command } from './types';
 import { viewCommands } from './viewCommands';
 
@@ -13,7 +15,14 @@ const palette: Command = {
 };
 
 /** Every command. The toolbar, palette, menus and shortcuts all run them through `runCommand`. */
-export const commands: readonly Command[] = [...fileCommands, ...editCommands, ...viewCommands, palette];
+export const commands: readonly Command[] = [
+  ...fileCommands,
+  ...editCommands,
+  ...findCommands,
+  ...folderCommands,
+  ...viewCommands,
+  palette,
+];
 
 const byId = new Map(commands.map((command) => [command.id, command]));
 

@@ -30,6 +30,15 @@ interface ScreenProps {
 
 /** Any screen but the workspace: a header that leads back, over a column. */
 export function Screen({ title, children }: ScreenProps) {
+  return (
+    <ScreenFrame title={title}>
+      <Column>{children}</Column>
+    </ScreenFrame>
+  );
+}
+
+/** A `Screen` whose children do their own scrolling, with room for one control in its header. */
+export function ScreenFrame({ title, action, children }: ScreenProps & { action?: ReactNode }) {
   const styles = useStyles();
   const { life } = useWorkspace();
   const { started } = useStore(life);
@@ -37,11 +46,12 @@ export function Screen({ title, children }: ScreenProps) {
     <SafeAreaView style={styles.page}>
       <View style={styles.header}>
         <IconButton title="Back" icon="chevron-back" tone="text" onPress={() => router.back()} />
-        <Label kind="title" role="heading">
+        <Label kind="title" role="heading" numberOfLines={1} style={styles.title}>
           {title}
         </Label>
+        {action}
       </View>
-      <Column>{started && children}</Column>
+      <View style={styles.body}>{started && children}</View>
       <NoticeList />
     </SafeAreaView>
   );
@@ -50,5 +60,7 @@ export function Screen({ title, children }: ScreenProps) {
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  title: { flex: 1 },
+  body: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', gap: space.md, padding: space.lg },
 }));

@@ -27,10 +27,10 @@ export async function startWorkspace(workspace: Workspace): Promise<void> {
   }
 }
 
-function neededGrants({ tabs, recents, writer }: Workspace): string[] {
+function neededGrants({ tabs, recents, folders, writer }: Workspace): string[] {
   return [
     ...[...tabs.state.documents, ...tabs.state.shelved].flatMap(({ state }) => state.file?.uri ?? []),
-    ...recents.state.items.map(({ id }) => id),
+    ...[...recents.state.items, ...folders.state.items].map(({ id }) => id),
     ...writer.state.interrupted.map(({ target }) => target.uri),
   ];
 }

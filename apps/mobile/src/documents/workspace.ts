@@ -11,6 +11,7 @@ import { Database } from '../platform/database/database';
 import type { Platform } from '../platform/types';
 import { Access } from '../state/access';
 import { Dialogs } from '../state/dialogs';
+import { Find } from '../state/find';
 import { Notices } from '../state/notices';
 import { Preference } from '../state/preference';
 import { Purchases } from '../state/purchases';
@@ -19,6 +20,7 @@ import { shortcutSchema } from '../state/shortcut';
 import { Store } from '../state/store';
 import { Catalogue } from './catalogue';
 import { Drafts } from './drafts';
+import { folderGrantSchema, FolderView } from './folders/folderView';
 import { recentFileSchema } from './recents';
 import { SafeWriter } from './safeWriter';
 import { Tabs } from './tabs';
@@ -59,6 +61,9 @@ export function createWorkspace(platform: Platform) {
     catalogue: new Catalogue(),
     tabs: new Tabs(layout),
     recents: records.list('recent', recentFileSchema),
+    find: new Find(editor),
+    folders: records.list('folder', folderGrantSchema),
+    folderView: new FolderView(),
     drafts: new Drafts(records, editor, platform.newId, () => notices.dismiss('drafts')),
     writer: new SafeWriter(platform.files, platform.newId),
   };

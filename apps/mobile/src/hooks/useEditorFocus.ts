@@ -8,12 +8,12 @@ import { useActiveDocument, useDerived, useWorkspace } from './useWorkspace';
  * keyboard over a file opened for reading, so there it takes a tap.
  */
 export function useEditorFocus(): void {
-  const { editor, dialogs, tabs } = useWorkspace();
+  const { editor, dialogs, tabs, find } = useWorkspace();
   const inFront = useIsFocused();
   const asking = useDerived([dialogs], () => dialogs.isOpen);
   const document = useActiveDocument();
   const ready = useDerived([tabs], () => tabs.active?.state.status === 'ready');
   useEffect(() => {
-    if (Platform.OS === 'web' && inFront && !asking && ready) editor.focus();
-  }, [editor, inFront, asking, document, ready]);
+    if (Platform.OS === 'web' && inFront && !asking && ready && !find.hasKeyboard) editor.focus();
+  }, [editor, find, inFront, asking, document, ready]);
 }

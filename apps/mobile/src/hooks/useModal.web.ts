@@ -11,6 +11,8 @@ export function useModal(sheet: RefObject<View | null>, onClose: () => void): vo
     // The sheet itself, never a button: a key meant for the editor must not answer a question.
     if (!element.contains(before)) element.focus();
     return () => {
+      // A command that was chosen in the sheet may have put the focus somewhere already.
+      if (document.activeElement !== document.body && !element.contains(document.activeElement)) return;
       if (before instanceof HTMLElement && !(before instanceof HTMLIFrameElement)) before.focus();
     };
   }, [sheet]);

@@ -9,9 +9,10 @@ import { useCommand } from '../hooks/useCommand';
 import { themedStyles, useIsWide } from '../hooks/useTheme';
 import { useDerived, useStore, useWorkspace } from '../hooks/useWorkspace';
 import { space, TOUCH } from '../theme';
+import { FolderRow } from './FolderRow';
 import { RecentRow } from './RecentRow';
 
-const openCommands = ['openFile'];
+const openCommands = ['openFile', 'openFolder'];
 const footCommands = ['showUnlock', 'showSettings'];
 
 interface SidebarProps {
@@ -24,6 +25,7 @@ export function Sidebar({ onChoose }: SidebarProps) {
   const styles = useStyles();
   const { recents, tabs } = useWorkspace();
   const { items } = useStore(recents);
+  const folders = useStore(useWorkspace().folders).items;
   const newFile = useCommand('newFile');
   const empty = useDerived([tabs], () => tabs.state.documents.length === 0);
   // An empty workspace offers the same actions, right beside the sidebar.
@@ -41,6 +43,10 @@ export function Sidebar({ onChoose }: SidebarProps) {
       {offersStart && <Button primary title={newFile.title} style={styles.newFile} onPress={startNew} />}
       <ScrollView>
         {offersStart && openCommands.map((id) => <CommandRow key={id} id={id} onChoose={onChoose} />)}
+        {folders.length > 0 && <SectionLabel>Folders</SectionLabel>}
+        {[...folders].reverse().map((folder) => (
+          <FolderRow key={folder.id} folder={folder} onChoose={onChoose} />
+        ))}
         <SectionLabel>Recent files</SectionLabel>
         {[...items].reverse().map((file) => (
           <RecentRow key={file.id} file={file} onChoose={onChoose} />

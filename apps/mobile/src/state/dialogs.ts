@@ -34,6 +34,14 @@ export interface DialogKinds {
   }): FileFormat | 'reopen';
   /** Picks how to read a file. The first candidate is preselected. */
   reading(props: { name: string; message: string; candidates: Candidate[] }): Candidate;
+  /** Confirms a replacement across files. One that has a `reason` will be skipped. */
+  replaceFiles(props: {
+    folder: string;
+    replacement: string;
+    /** The search didn't reach every file. */
+    partial: boolean;
+    files: { path: string; matches: number; reason: string | null }[];
+  }): true;
   palette(props: object): null;
   /** Changes a command's keys. */
   shortcut(props: { commandId: string }): null;

@@ -5,12 +5,14 @@ import type { DialogKind, DialogProps } from '../../state/dialogs';
 import { ChoiceSheet } from './ChoiceSheet';
 import { MenuSheet, PaletteSheet } from './CommandSheets';
 import { FormatSheet, ReadingSheet } from './EncodingSheets';
+import { ReplaceFilesSheet } from './ReplaceFilesSheet';
 import { ShortcutSheet } from './ShortcutSheet';
 
 const sheets: { [Kind in DialogKind]: ComponentType<DialogProps<Kind>> } = {
   choice: ChoiceSheet,
   format: FormatSheet,
   reading: ReadingSheet,
+  replaceFiles: ReplaceFilesSheet,
   palette: PaletteSheet,
   shortcut: ShortcutSheet,
   menu: MenuSheet,

@@ -5,19 +5,30 @@ import { Column } from '../../components/Screen';
 import { useCommand } from '../../hooks/useCommand';
 import { useIsWide } from '../../hooks/useTheme';
 import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import { FolderRow } from '../../navigation/FolderRow';
 import { RecentRow } from '../../navigation/RecentRow';
 
 const RECENT_ROWS = 5;
 
 export function EmptyWorkspace() {
   const { items } = useStore(useWorkspace().recents);
+  const folders = useStore(useWorkspace().folders).items;
   // The sidebar lists them already.
-  const recent = useIsWide() ? [] : items.slice(-RECENT_ROWS).reverse();
+  const wide = useIsWide();
+  const recent = wide ? [] : items.slice(-RECENT_ROWS).reverse();
   return (
     <Column>
       <Hero title="Tabbed" message="Your files, exactly as you wrote them." />
       <Start id="newFile" note="A plain text note" primary />
       <Start id="openFile" note="Edit it in place" />
+      <Start id="openFolder" note="Browse and search its files" />
+      {!wide && folders.length > 0 && (
+        <Group title="Folders">
+          {[...folders].reverse().map((folder) => (
+            <FolderRow key={folder.id} folder={folder} />
+          ))}
+        </Group>
+      )}
       {recent.length > 0 && (
         <Group title="Recent files">
           {recent.map((file) => (

@@ -21,6 +21,7 @@ export function Header({ onOpenDrawer }: HeaderProps) {
     <View style={styles.header}>
       {onOpenDrawer && <IconButton title="Menu" icon="menu" tone="text" onPress={onOpenDrawer} />}
       <View style={styles.middle}>{document && <FileTitle document={document} />}</View>
+      {document && <CommandButton id="find" />}
       {document && <CommandButton id="save" />}
       <CommandButton id="palette" />
     </View>

@@ -8,6 +8,7 @@ import { useActiveDocument, useStore, useWorkspace } from '../../hooks/useWorksp
 import { SideDrawer } from '../../navigation/SideDrawer';
 import { Banners } from './Banners';
 import { EmptyWorkspace } from './EmptyWorkspace';
+import { FindBar } from './FindBar';
 import { Header } from './Header';
 import { LoadingBar } from './LoadingBar';
 import { StatusBar } from './StatusBar';
@@ -31,6 +32,7 @@ function Body({ onOpenDrawer }: { onOpenDrawer?(): void }) {
         {document && <TabStrip />}
         <View style={document && styles.editorBack}>
           <Banners />
+          {document && <FindBar />}
         </View>
         <View style={styles.fill}>
           {/* The page stays up with no tab open, so that the first document needn't wait for it. */}

@@ -1,0 +1,97 @@
+import { messageOf, type Chunk, type Query, type ResultOf } from '@tabbed/core';
+import { checkFile } from '../outside';
+import type { Workspace } from '../workspace';
+import { pathOf, type Hit } from './folderView';
+import { withHeldFile } from './heldFile';
+import { Progress } from './progress';
+
+const CHANGED = 'It has changed since the search.';
+
+/** Why a file will be left as it is, where that is known before reading it again. */
+function whyLeftAlone({ tabs }: Workspace, { file, hash, ambiguous }: Hit): string | null {
+  if (tabs.withFile(file.uri)?.dirty) return 'It has unsaved edits in a tab.';
+  if (hash === null) return CHANGED;
+  return ambiguous ? 'Its encoding is ambiguous. Open it to choose one, then search again.' : null;
+}
+
+async function* bytesUnder({ editor }: Workspace, key: string): AsyncIterable<Chunk> {
+  for (let from: number | null = 0; from !== null;) {
+    const piece: ResultOf<'takeBytes'> = await editor.call('takeBytes', { key, from });
+    yield piece.chunk;
+    from = piece.next;
+  }
+}
+
+/** Writes one file through the save path, and gives how many matches it replaced. Throws the reason if it can't. */
+async function rewrite(
+  workspace: Workspace,
+  hit: Hit,
+  job: { query: Query; replacement: string },
+): Promise<number> {
+  const { editor, writer, files, recents, settings } = workspace;
+  const { uri, name } = hit.file;
+  const demandSame = (hash: string) => {
+    const reason = whyLeftAlone(workspace, hit) ?? (hash === hit.hash ? null : CHANGED);
+    if (reason) throw new Error(reason);
+  };
+  const replaced = await withHeldFile(workspace, hit.file, async (file, contents) => {
+    const oldHash = await contents.hash();
+    demandSame(oldHash);
+    const lineEnding = settings.state.defaultLineEnding;
+    const count = await editor.call('replaceInFile', { ...job, file, lineEnding });
+    const staged = await writer.stage(bytesUnder(workspace, file.key));
+    try {
+      demandSame(await files.hash(uri));
+    } catch (error) {
+      await writer.discard(staged);
+      throw error;
+    }
+    if (staged.hash === oldHash) await writer.discard(staged);
+    else await writer.commit(staged, { uri, name }, oldHash);
+    // The encoding that the user chose for the old bytes holds for the new.
+    const recent = recents.get(uri);
+    if (recent?.hash === oldHash && recent.encoding !== 'utf-8')
+      recents.put({ ...recent, hash: staged.hash });
+    return count;
+  });
+  if (replaced === null) throw new Error(CHANGED);
+  return replaced;
+}
+
+/** Replaces the matches of the search on screen, once the user agrees. A file that fails holds up no other. */
+export async function replaceInFolder(workspace: Workspace): Promise<void> {
+  const { folderView, dialogs, access, files, tabs } = workspace;
+  const { folder, report, query, replacement } = folderView.state;
+  if (!folder || report?.kind !== 'search' || report.phase === 'running') return;
+  const planned = report.hits.map((hit) => ({ hit, reason: whyLeftAlone(workspace, hit) }));
+  const agreed = await dialogs.ask('replaceFiles', {
+    folder: folder.name,
+    replacement,
+    partial: report.phase !== 'done',
+    files: planned.map(({ hit, reason }) => ({ path: pathOf(hit.file), matches: hit.count, reason })),
+  });
+  if (!agreed || !access.demand()) return;
+  if (!(await files.reconnect(folder.id))) return folderView.reset({ expired: true });
+  await files.prepareToWrite(folder.id);
+  if (folderView.state.report !== report) return;
+
+  // A file's write is never cut short, so a cancelled run ends after the file that it is on.
+  let cancelled = false;
+  const progress = new Progress(folderView, 'replace', () => (cancelled = true));
+  progress.skipped.push(...report.skipped);
+  for (const { hit, reason } of planned) {
+    if (cancelled) break;
+    const document = tabs.withFile(hit.file.uri);
+    const write = () => rewrite(workspace, hit, { query, replacement });
+    try {
+      if (reason) throw new Error(reason);
+      progress.matches += await (document ? document.queue.run(write) : write());
+      progress.files++;
+      if (document) await checkFile(workspace, document);
+    } catch (error) {
+      progress.skipped.push({ file: hit.file, reason: messageOf(error) });
+    }
+    progress.changed();
+  }
+  progress.end(cancelled ? 'cancelled' : 'done');
+}

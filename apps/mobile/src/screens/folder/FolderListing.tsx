@@ -1,0 +1,49 @@
+import { FileBadge } from '../../components/FileBadge';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { counted } from '../../counted';
+import { list, openFromFolder } from '../../documents/folders/browse';
+import { themedStyles } from '../../hooks/useTheme';
+import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import type { FolderEntry } from '../../platform/files/types';
+import { RowList } from './RowList';
+import { StatusLine } from './StatusLine';
+
+export function FolderListing() {
+  const styles = useStyles();
+  const workspace = useWorkspace();
+  const { folder, parents, entries, revealed } = useStore(workspace.folderView);
+  const path = [folder, ...parents].map((step) => step?.name).join('/');
+  const size = entries === null ? 'reading…' : entries.length ? counted(entries.length, 'item') : 'empty';
+
+  const draw = (entry: FolderEntry) => (
+    <Row
+      flat
+      title={entry.name}
+      icon={entry.kind === 'folder' ? 'folder-outline' : <FileBadge name={entry.name} />}
+      {...(entry.uri === revealed && { style: styles.revealed, testID: 'revealed', detail: 'this file' })}
+      onPress={() =>
+        void (entry.kind === 'folder'
+          ? list(workspace, [...parents, entry])
+          : openFromFolder(workspace, entry))
+      }
+    />
+  );
+  return (
+    <>
+      <StatusLine text={`${path} · ${size}`}>
+        {parents.length > 0 && <Pill text="Up" onPress={() => void list(workspace, parents.slice(0, -1))} />}
+      </StatusLine>
+      {entries && entries.length > 0 && (
+        <RowList
+          label="Files"
+          items={entries}
+          startAt={entries.findIndex(({ uri }) => uri === revealed)}
+          draw={draw}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ revealed: { backgroundColor: colors.pressed } }));

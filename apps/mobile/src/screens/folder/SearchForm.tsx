@@ -1,0 +1,84 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { runCommand } from '../../commands/run';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Label } from '../../components/Label';
+import { QueryOptions } from '../../components/QueryOptions';
+import { searchFolder } from '../../documents/folders/search';
+import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import { space } from '../../theme';
+
+export function SearchForm() {
+  const workspace = useWorkspace();
+  const { folderView } = workspace;
+  const { query, extensions, replacement, report, error } = useStore(folderView);
+  const running = report?.phase === 'running';
+  const replacing = running && report.kind === 'replace';
+  const change = (changes: Partial<typeof query>) => folderView.reset({ query: { ...query, ...changes } });
+  const search = () => {
+    Keyboard.dismiss();
+    if (!replacing) void searchFolder(workspace);
+  };
+  const fieldProps = {
+    style: styles.field,
+    readOnly: replacing,
+    returnKeyType: 'search',
+    onSubmitEditing: search,
+  } as const;
+
+  return (
+    <View role="group" aria-label="Folder search" style={styles.form}>
+      <View style={styles.line}>
+        <Field
+          {...fieldProps}
+          label="Find in folder"
+          value={query.pattern}
+          onChangeText={(pattern) => change({ pattern })}
+        />
+        {running ? (
+          <Button title="Cancel" onPress={() => folderView.cancel()} />
+        ) : (
+          <Button primary title="Search" disabled={!query.pattern} onPress={search} />
+        )}
+      </View>
+      {error && (
+        <Label kind="note" tone="error" role="alert">
+          {error}
+        </Label>
+      )}
+      <View style={styles.line}>
+        <Field
+          {...fieldProps}
+          label="Extensions"
+          placeholder="Extensions: js, md"
+          value={extensions}
+          onChangeText={(text) => folderView.reset({ extensions: text })}
+        />
+        <View style={styles.options}>
+          <QueryOptions query={query} disabled={replacing} onChange={change} />
+        </View>
+      </View>
+      <View style={styles.line}>
+        <Field
+          label="Replace with"
+          value={replacement}
+          readOnly={replacing}
+          style={styles.field}
+          onChangeText={(text) => folderView.set({ replacement: text })}
+        />
+        <Button
+          title="Replace all"
+          disabled={running || !report?.hits.length}
+          onPress={() => void runCommand(workspace, 'replaceInFolder')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.sm, paddingHorizontal: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  field: { flex: 1 },
+  options: { flexDirection: 'row', gap: 2 },
+});

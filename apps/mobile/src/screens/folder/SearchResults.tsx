@@ -1,0 +1,88 @@
+import { View } from 'react-native';
+import { FileBadge } from '../../components/FileBadge';
+import { Icon } from '../../components/Icon';
+import { Label } from '../../components/Label';
+import { Pill } from '../../components/Pill';
+import { Touchable } from '../../components/Touchable';
+import { openFromFolder } from '../../documents/folders/browse';
+import { pathOf, type Report } from '../../documents/folders/folderView';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { space } from '../../theme';
+import { rowsOf, summaryOf, type ReportRow } from './reportRows';
+import { RowList } from './RowList';
+import { StatusLine } from './StatusLine';
+
+const draw = (row: ReportRow) => <ResultRow row={row} />;
+
+export function SearchResults({ report }: { report: Report }) {
+  const { folderView } = useWorkspace();
+  const rows = rowsOf(report);
+  return (
+    <>
+      <StatusLine text={summaryOf(report)}>
+        {report.phase !== 'running' && <Pill text="Show files" onPress={() => folderView.reset({})} />}
+      </StatusLine>
+      {rows.length > 0 && <RowList label="Results" items={rows} draw={draw} />}
+    </>
+  );
+}
+
+function ResultRow({ row }: { row: ReportRow }) {
+  const styles = useStyles();
+  const workspace = useWorkspace();
+  const path = pathOf(row.file);
+  // A reason may be longer than its row.
+  const onPress = () =>
+    row.kind === 'skipped'
+      ? workspace.notices.show({ tone: 'caution', text: `${path}: ${row.note}` })
+      : void openFromFolder(workspace, row.file, row.line);
+
+  if (row.kind === 'line') {
+    const { line, before, match, after } = row.line;
+    return (
+      <Touchable
+        aria-label={`${path}, line ${line}: ${before}${match}${after}`}
+        style={styles.row}
+        onPress={onPress}
+      >
+        <Label kind="note" tone="muted" style={styles.number}>
+          {line}
+        </Label>
+        <Label kind="note" numberOfLines={1} style={styles.words}>
+          {before}
+          <Label kind="note" style={styles.match}>
+            {match}
+          </Label>
+          {after}
+        </Label>
+      </Touchable>
+    );
+  }
+  const skipped = row.kind === 'skipped';
+  return (
+    <Touchable aria-label={`${path}, ${row.note}`} style={[styles.row, styles.file]} onPress={onPress}>
+      {skipped ? (
+        <Icon name="warning-outline" size={26} tone="caution" />
+      ) : (
+        <FileBadge name={row.file.name} />
+      )}
+      <View style={styles.words}>
+        <Label kind="strong" numberOfLines={1} ellipsizeMode="head">
+          {path}
+        </Label>
+        <Label kind="note" tone={skipped ? 'caution' : 'muted'} numberOfLines={1}>
+          {row.note}
+        </Label>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md },
+  file: { backgroundColor: colors.field },
+  number: { minWidth: 26, textAlign: 'right' },
+  words: { flex: 1 },
+  match: { backgroundColor: colors.match },
+}));

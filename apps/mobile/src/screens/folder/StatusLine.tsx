@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '../../components/Label';
+import { space, TOUCH } from '../../theme';
+
+interface StatusLineProps {
+  text: string;
+  /** Controls, at the end of the line. */
+  children?: ReactNode;
+}
+
+/** Says what the list under it holds. */
+export function StatusLine({ text, children }: StatusLineProps) {
+  return (
+    <View style={styles.line}>
+      <Label kind="note" tone="secondary" role="status" testID="folder-status" style={styles.text}>
+        {text}
+      </Label>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH,
+    paddingHorizontal: space.md,
+  },
+  text: { flex: 1, paddingVertical: space.xs },
+});

@@ -1,0 +1,127 @@
+import type { FindStatus } from '@tabbed/core';
+import { useEffect, useRef } from 'react';
+import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { runCommand } from '../../commands/run';
+import { IconButton } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { KeepsFocus } from '../../components/KeepsFocus';
+import { Label } from '../../components/Label';
+import { Pill } from '../../components/Pill';
+import { QueryOptions } from '../../components/QueryOptions';
+import { counted } from '../../counted';
+import { useCommand } from '../../hooks/useCommand';
+import { themedStyles } from '../../hooks/useTheme';
+import { useDerived, useStore, useWorkspace } from '../../hooks/useWorkspace';
+import { space } from '../../theme';
+
+export function FindBar() {
+  const { find } = useWorkspace();
+  return useDerived([find], () => find.state.open) && <OpenBar />;
+}
+
+function describe({ total, current }: FindStatus): string {
+  if (total === null) return 'Searching…';
+  if (total === 0) return 'No matches';
+  const all = counted(total, 'match', 'matches');
+  return current ? `${current.toLocaleString('en-US')} of ${all}` : all;
+}
+
+function OpenBar() {
+  const styles = useStyles();
+  const workspace = useWorkspace();
+  const { find } = workspace;
+  const state = useStore(find);
+  const { query, replacement, summons, error } = state;
+  const cannotReplace = useCommand('replace').unavailable !== null;
+  const patternField = useRef<TextInput>(null);
+  useEffect(() => {
+    // A field selects its text only as it takes the focus.
+    patternField.current?.blur();
+    patternField.current?.focus();
+  }, [summons]);
+
+  const run = (id: string) => () => void runCommand(workspace, id);
+  const fieldProps = {
+    style: styles.field,
+    submitBehavior: 'submit',
+    // react-native-web knows only this older name for it.
+    blurOnSubmit: false,
+    onFocus: () => find.setHasKeyboard(true),
+    onBlur: () => find.setHasKeyboard(false),
+    onKeyPress(event: TextInputKeyPressEvent) {
+      // On the web this is the browser's own event.
+      const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
+      const id = key === 'Escape' ? 'closeFind' : key === 'Enter' && shiftKey && 'findPrevious';
+      if (!id) return;
+      event.preventDefault();
+      void runCommand(workspace, id);
+    },
+  } as const;
+
+  return (
+    <View role="group" aria-label="Find and replace" style={styles.bar}>
+      <View style={styles.line}>
+        <Field
+          {...fieldProps}
+          ref={patternField}
+          label="Find"
+          value={query.pattern}
+          selectTextOnFocus
+          returnKeyType="search"
+          onChangeText={(pattern) => find.change({ pattern })}
+          onSubmitEditing={run('findNext')}
+        />
+        <KeepsFocus>
+          <View style={styles.controls}>
+            <QueryOptions query={query} onChange={(changes) => find.change(changes)} />
+            <IconButton title="Close find" icon="close" onPress={run('closeFind')} />
+          </View>
+        </KeepsFocus>
+      </View>
+      <View style={styles.line}>
+        <Field
+          {...fieldProps}
+          label="Replace with"
+          value={replacement}
+          readOnly={cannotReplace}
+          onChangeText={(text) => find.set({ replacement: text })}
+          onSubmitEditing={run('replace')}
+        />
+        <KeepsFocus>
+          <View style={styles.controls}>
+            <Pill text="Replace" disabled={cannotReplace} onPress={run('replace')} />
+            <Pill text="All" aria-label="Replace all" disabled={cannotReplace} onPress={run('replaceAll')} />
+            <IconButton title="Previous" icon="chevron-up" onPress={run('findPrevious')} />
+            <IconButton title="Next" icon="chevron-down" onPress={run('findNext')} />
+          </View>
+        </KeepsFocus>
+      </View>
+      <Label
+        kind="note"
+        tone={error ? 'error' : 'muted'}
+        role={error ? 'alert' : 'status'}
+        aria-live="polite"
+        testID="find-status"
+        style={styles.status}
+      >
+        {error ?? (query.pattern ? describe(state) : 'Type what to find')}
+      </Label>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    gap: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingLeft: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  field: { flex: 1 },
+  controls: { flexDirection: 'row', gap: 2 },
+  status: { paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,67 @@
+import type { FindStatus, Query } from '@tabbed/core';
+import type { EditorClient } from '../editor/client';
+import { Store } from './store';
+
+export const emptyQuery: Query = { pattern: '', regex: false, caseSensitive: false, wholeWord: false };
+
+const noStatus: FindStatus = { total: null, current: null, error: null };
+
+interface FindState extends FindStatus {
+  open: boolean;
+  query: Query;
+  replacement: string;
+  /** Counts the requests to put the keyboard in the pattern field. */
+  summons: number;
+}
+
+/** The find bar. The page follows its query for as long as it is open. */
+export class Find extends Store<FindState> {
+  /** The bar has the keyboard, or is about to take it, so the editor must not. */
+  hasKeyboard = false;
+
+  constructor(private readonly editor: EditorClient) {
+    super({ open: false, query: emptyQuery, replacement: '', summons: 0, ...noStatus });
+    editor.on('found', (status) => this.set(status));
+    editor.on('lost', () => this.set(noStatus));
+    editor.on('ready', () => this.state.open && this.send());
+  }
+
+  /** Opens the bar, on the selected text if there is some. */
+  async show(): Promise<void> {
+    const { query, open } = this.state;
+    this.summon();
+    const pattern = await this.editor.call('selectionAsPattern', { regex: query.regex });
+    if (this.state.query !== query) return;
+    if (pattern) {
+      this.change({ pattern });
+      this.summon();
+    } else if (!open) {
+      this.send();
+    }
+  }
+
+  change(changes: Partial<Query>): void {
+    this.set({ query: { ...this.state.query, ...changes } });
+    this.send();
+  }
+
+  close(): void {
+    this.hasKeyboard = false;
+    this.set({ open: false });
+    this.send();
+  }
+
+  setHasKeyboard(hasKeyboard: boolean): void {
+    this.hasKeyboard = hasKeyboard;
+  }
+
+  private summon(): void {
+    this.hasKeyboard = true;
+    this.set({ open: true, summons: this.state.summons + 1 });
+  }
+
+  private send(): void {
+    const { open, query } = this.state;
+    this.editor.tell('find', { query: open ? query : null });
+  }
+}
