@@ -1,4 +1,5 @@
 import { configurePage } from './commands/configurePage';
+import { followTools } from './commands/followTools';
 import { startWorkspace } from './documents/life';
 import { createWorkspace, type Workspace } from './documents/workspace';
 import type { Platform } from './platform/types';
@@ -7,6 +8,7 @@ import type { Platform } from './platform/types';
 export function launch(platform: Platform): Workspace {
   const workspace = createWorkspace(platform);
   configurePage(workspace);
+  followTools(workspace);
   startWorkspace(workspace).catch(workspace.notices.fail);
   return workspace;
 }

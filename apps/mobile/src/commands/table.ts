@@ -2,6 +2,9 @@ import { editCommands } from './editCommands';
 import { fileCommands } from './fileCommands';
 import { findCommands } from './findCommands';
 import { folderCommands } from './folderCommands';
+import { macroCommands } from './macroCommands';
+import { paneCommands } from './paneCommands';
+import { toolCommands } from './toolCommands';
 import type { Command } from './types';
 import { viewCommands } from './viewCommands';
 
@@ -20,6 +23,9 @@ export const commands: readonly Command[] = [
   ...editCommands,
   ...findCommands,
   ...folderCommands,
+  ...toolCommands,
+  ...macroCommands(() => commands),
+  ...paneCommands,
   ...viewCommands,
   palette,
 ];

@@ -8,7 +8,7 @@ export interface CommandContext {
   workspace: Workspace;
   /** The active document, unless the command was run for another. */
   document: OpenDocument | null;
-  /** What to type, for the commands that type. */
+  /** What to type, for the commands that type, or the id of the macro to play. */
   text?: string;
 }
 

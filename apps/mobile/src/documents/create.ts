@@ -28,6 +28,7 @@ export function createDocument(
       readOnly: null,
       languageId: plainText.id,
       languageByHand: false,
+      bookmarks: (facts.file && workspace.fileBookmarks.get(facts.file.uri)?.bookmarks) ?? [],
       lastSavedAt: null,
       ...facts,
     },

@@ -1,3 +1,4 @@
+import { keepBookmarks } from './bookmarks';
 import { linkPage } from './pageLink';
 import { checkFile } from './outside';
 import { keepSession, restoreSession } from './session';
@@ -16,6 +17,7 @@ export async function startWorkspace(workspace: Workspace): Promise<void> {
   workspace.purchases.listen();
   restoreSession(workspace);
   keepSession(workspace);
+  keepBookmarks(workspace);
   linkPage(workspace);
   life.set({ started: true });
   try {

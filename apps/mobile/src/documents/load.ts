@@ -92,6 +92,7 @@ async function replay({ editor }: Workspace, document: OpenDocument, journal: Jo
     changes,
     history,
     positions,
+    bookmarks: state.bookmarks,
     savedVersion: state.savedVersion,
   });
 }
@@ -149,6 +150,7 @@ export function readFile(workspace: Workspace, document: OpenDocument, reading?:
       id,
       key,
       positions,
+      bookmarks: document.state.bookmarks,
       replaces,
       version,
       savedVersion: version,

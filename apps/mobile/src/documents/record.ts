@@ -1,4 +1,4 @@
-import { fileFormatSchema, plainText } from '@tabbed/core';
+import { bookmarkSchema, fileFormatSchema, plainText } from '@tabbed/core';
 import * as v from 'valibot';
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -23,6 +23,7 @@ const factsSchema = v.object({
   readOnly: v.nullable(v.picklist(['large', 'lossy'])),
   languageId: v.fallback(v.string(), plainText.id),
   languageByHand: v.fallback(v.boolean(), false),
+  bookmarks: v.fallback(v.array(bookmarkSchema), []),
   lastSavedAt: v.fallback(v.nullable(v.string()), null),
 });
 

@@ -1,5 +1,6 @@
 import {
   entitlementSchema,
+  macroSchema,
   messageOf,
   paneLayoutSchema,
   settingsSchema,
@@ -18,6 +19,7 @@ import { Purchases } from '../state/purchases';
 import { Records } from '../state/records';
 import { shortcutSchema } from '../state/shortcut';
 import { Store } from '../state/store';
+import { fileBookmarksSchema } from './bookmarks';
 import { Catalogue } from './catalogue';
 import { Drafts } from './drafts';
 import { folderGrantSchema, FolderView } from './folders/folderView';
@@ -64,6 +66,9 @@ export function createWorkspace(platform: Platform) {
     find: new Find(editor),
     folders: records.list('folder', folderGrantSchema),
     folderView: new FolderView(),
+    fileBookmarks: records.list('bookmarks', fileBookmarksSchema),
+    macros: records.list('macro', macroSchema),
+    recorder: new Store({ recording: false }),
     drafts: new Drafts(records, editor, platform.newId, () => notices.dismiss('drafts')),
     writer: new SafeWriter(platform.files, platform.newId),
   };

@@ -11,11 +11,14 @@ const BASE_URL = 'https://editor.invalid/';
 export interface EditorFrameProps {
   client: EditorClient;
   background: string;
+  /** A phone's selection menu. These take the place of the system's items, so they include the clipboard's. */
+  menuItems: { key: string; label: string }[];
+  onMenuItem(key: string): void;
   onFailure(error: unknown): void;
 }
 
 /** Hosts the editor page, and brings up a new one when the system kills it. */
-export function EditorFrame({ client, background, onFailure }: EditorFrameProps) {
+export function EditorFrame({ client, background, menuItems, onMenuItem, onFailure }: EditorFrameProps) {
   const webView = useRef<WebView>(null);
   const [html, setHtml] = useState<string | null>(null);
   const [generation, setGeneration] = useState(0);
@@ -42,6 +45,8 @@ export function EditorFrame({ client, background, onFailure }: EditorFrameProps)
       source={{ html, baseUrl: BASE_URL }}
       style={[styles.fill, { backgroundColor: background }]}
       onMessage={({ nativeEvent }) => client.receive(JSON.parse(nativeEvent.data), transport)}
+      menuItems={menuItems}
+      onCustomMenuSelection={({ nativeEvent }) => onMenuItem(nativeEvent.key)}
       onRenderProcessGone={restart}
       onContentProcessDidTerminate={restart}
       // A URL outside the whitelist would open in the browser, so all pass it and are refused here.

@@ -8,8 +8,10 @@ export function useCommand(id: string, document?: OpenDocument) {
   const workspace = useWorkspace();
   const target = document && { document };
   const { title, icon } = commandById(id);
-  const { tabs, access, catalogue } = workspace;
-  const unavailable = useDerived([tabs, access, catalogue], () => whyUnavailable(workspace, id, target));
+  const { tabs, access, catalogue, macros, recorder } = workspace;
+  const unavailable = useDerived([tabs, access, catalogue, macros, recorder], () =>
+    whyUnavailable(workspace, id, target),
+  );
   return {
     title,
     icon,

@@ -13,7 +13,7 @@ import { FolderRow } from './FolderRow';
 import { RecentRow } from './RecentRow';
 
 const openCommands = ['openFile', 'openFolder'];
-const footCommands = ['showUnlock', 'showSettings'];
+const footCommands = ['showMacros', 'showUnlock', 'showSettings'];
 
 interface SidebarProps {
   /** Closes the drawer. */

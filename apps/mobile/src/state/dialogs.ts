@@ -42,6 +42,10 @@ export interface DialogKinds {
     partial: boolean;
     files: { path: string; matches: number; reason: string | null }[];
   }): true;
+  goTo(props: { documentId: string }): { line: number; column: number };
+  statistics(props: { name: string }): null;
+  /** The editing commands, at a point of the window. */
+  contextMenu(props: { x: number; y: number }): null;
   palette(props: object): null;
   /** Changes a command's keys. */
   shortcut(props: { commandId: string }): null;

@@ -4,15 +4,21 @@ import { useStore, useWorkspace } from '../../hooks/useWorkspace';
 import type { DialogKind, DialogProps } from '../../state/dialogs';
 import { ChoiceSheet } from './ChoiceSheet';
 import { MenuSheet, PaletteSheet } from './CommandSheets';
+import { ContextMenu } from './ContextMenu';
 import { FormatSheet, ReadingSheet } from './EncodingSheets';
 import { ReplaceFilesSheet } from './ReplaceFilesSheet';
 import { ShortcutSheet } from './ShortcutSheet';
+import { GoToSheet } from './GoToSheet';
+import { StatisticsSheet } from './StatisticsSheet';
 
 const sheets: { [Kind in DialogKind]: ComponentType<DialogProps<Kind>> } = {
   choice: ChoiceSheet,
   format: FormatSheet,
   reading: ReadingSheet,
   replaceFiles: ReplaceFilesSheet,
+  goTo: GoToSheet,
+  statistics: StatisticsSheet,
+  contextMenu: ContextMenu,
   palette: PaletteSheet,
   shortcut: ShortcutSheet,
   menu: MenuSheet,

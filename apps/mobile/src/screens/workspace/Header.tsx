@@ -8,7 +8,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useActiveDocument, useStore, useWorkspace } from '../../hooks/useWorkspace';
 import { space } from '../../theme';
 
-const fileMenu = ['saveAs', 'export', 'changeFormat', 'reopenWithEncoding', 'reload', 'close'];
+const fileMenu = ['saveAs', 'export', 'changeFormat', 'reopenWithEncoding', 'reload', 'statistics', 'close'];
 
 interface HeaderProps {
   /** Left out where the drawer is a fixed sidebar. */
@@ -22,6 +22,8 @@ export function Header({ onOpenDrawer }: HeaderProps) {
       {onOpenDrawer && <IconButton title="Menu" icon="menu" tone="text" onPress={onOpenDrawer} />}
       <View style={styles.middle}>{document && <FileTitle document={document} />}</View>
       {document && <CommandButton id="find" />}
+      {document && <SyncSwitch />}
+      {document && <CommandButton id="chooseLayout" />}
       {document && <CommandButton id="save" />}
       <CommandButton id="palette" />
     </View>
@@ -42,6 +44,22 @@ function FileTitle({ document }: { document: OpenDocument }) {
       </Label>
       <Icon name="chevron-down" size={14} tone="muted" />
     </Touchable>
+  );
+}
+
+function SyncSwitch() {
+  const { mode, syncScroll } = useStore(useWorkspace().layout);
+  const { title, run } = useCommand('syncScroll');
+  if (mode === 'single') return null;
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={syncScroll}
+      title={title}
+      icon={syncScroll ? 'link' : 'unlink-outline'}
+      tone={syncScroll ? 'good' : undefined}
+      onPress={() => run()}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { runCommand } from '../../commands/run';
 import { Pill } from '../../components/Pill';
 import type { OpenDocument } from '../../documents/openDocument';
+import { useCommand } from '../../hooks/useCommand';
 import { useActiveDocument, useDerived, useStore, useWorkspace } from '../../hooks/useWorkspace';
 import { space } from '../../theme';
 
@@ -18,6 +19,7 @@ export function StatusBar() {
       style={styles.bar}
       contentContainerStyle={styles.pills}
     >
+      <RecordingPill />
       {document && <PositionPill document={document} />}
       {document && <DocumentPills document={document} />}
       <AccessPill />
@@ -25,11 +27,23 @@ export function StatusBar() {
   );
 }
 
+function RecordingPill() {
+  const { recording } = useStore(useWorkspace().recorder);
+  const { title, run } = useCommand('stopRecording');
+  return recording && <Pill text={`● ${title}`} aria-label={title} tone="error" onPress={() => run()} />;
+}
+
 function PositionPill({ document }: { document: OpenDocument }) {
   const { activePane } = useStore(useWorkspace().layout);
   const { line, column } = useStore(document.carets[activePane]);
+  const { run } = useCommand('goTo');
   return (
-    <Pill testID="status-position" text={`${line}:${column}`} aria-label={`Line ${line}, column ${column}`} />
+    <Pill
+      testID="status-position"
+      text={`${line}:${column}`}
+      aria-label={`Line ${line}, column ${column}`}
+      onPress={() => run()}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { useActiveDocument, useDerived, useStore, useWorkspace } from '../../hooks/useWorkspace';
 import { corner, space, TOUCH } from '../../theme';
 
-const tabMenu = ['close', 'revealInFolder'];
+const tabMenu = ['close', 'duplicateTab', 'moveToOtherPane', 'revealInFolder'];
 
 export function TabStrip() {
   const styles = useStyles();

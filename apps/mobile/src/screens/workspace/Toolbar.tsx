@@ -18,6 +18,7 @@ const commandKeys = [
   'copy',
   'paste',
   'toggleComment',
+  'lineTools',
 ];
 const symbols = [...'{}()[]<>=;:"\'/\\|&#$_-*'];
 

@@ -1,12 +1,12 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoticeList } from '../../components/NoticeList';
-import { EditorFrame } from '../../editor/EditorFrame';
 import { useEditorFocus } from '../../hooks/useEditorFocus';
-import { themedStyles, useColors } from '../../hooks/useTheme';
+import { themedStyles } from '../../hooks/useTheme';
 import { useActiveDocument, useStore, useWorkspace } from '../../hooks/useWorkspace';
 import { SideDrawer } from '../../navigation/SideDrawer';
 import { Banners } from './Banners';
+import { Editor } from './Editor';
 import { EmptyWorkspace } from './EmptyWorkspace';
 import { FindBar } from './FindBar';
 import { Header } from './Header';
@@ -21,7 +21,7 @@ export function WorkspaceScreen() {
 
 function Body({ onOpenDrawer }: { onOpenDrawer?(): void }) {
   const styles = useStyles();
-  const { editor, notices, life } = useWorkspace();
+  const { life } = useWorkspace();
   const { started } = useStore(life);
   const document = useActiveDocument();
   useEditorFocus();
@@ -37,7 +37,7 @@ function Body({ onOpenDrawer }: { onOpenDrawer?(): void }) {
         <View style={styles.fill}>
           {/* The page stays up with no tab open, so that the first document needn't wait for it. */}
           <View style={[styles.fill, !document && styles.hidden]} aria-hidden={!document}>
-            <EditorFrame client={editor} background={useColors().card} onFailure={notices.fail} />
+            <Editor />
           </View>
           {started && !document && (
             <View style={styles.cover}>

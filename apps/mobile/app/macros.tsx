@@ -1,0 +1,1 @@
+export { MacrosScreen as default } from '../src/screens/MacrosScreen';

@@ -1,0 +1,82 @@
+import { history, redo, undo } from '@codemirror/commands';
+import { EditorState } from '@codemirror/state';
+import fc from 'fast-check';
+import { editsBetween } from '../../formatting/edits';
+import { lineActions } from '../../lines';
+import { Bookmarks } from '../bookmarks';
+
+function marked(doc, ...lines) {
+  let state = EditorState.create({ doc, extensions: history() });
+  const bookmarks = new Bookmarks();
+  bookmarks.set(
+    lines.map((line, id) => ({ id, line, label: null })),
+    state.doc,
+  );
+  const dispatch = (edit) => {
+    bookmarks.follow(edit);
+    state = edit.state;
+  };
+  const now = () => lines.map((_, id) => bookmarks.all.find((mark) => mark.id === id).line);
+  return {
+    now,
+    texts: () => now().map((line) => state.doc.line(line).text),
+    change: (changes) => (dispatch(state.update({ changes })), now()),
+    run: (command) => (command({ state, dispatch }), now()),
+  };
+}
+
+test.each([
+  ['a line added above', { from: 0, insert: 'x\n' }, 3],
+  ['Enter at its start', { from: 2, insert: '\n' }, 3],
+  ['Enter at its end', { from: 5, insert: '\n' }, 2],
+  ['its first letter replaced', { from: 3, to: 4, insert: 'x' }, 2],
+  ['a join with the line above', { from: 1, to: 2 }, 1],
+  ['its line deleted', { from: 2, to: 6 }, 2],
+  ['everything deleted', { from: 0, to: 7 }, 1],
+  ['every line rewritten', { from: 0, to: 7, insert: 'x\ny\nz' }, 2],
+])('a bookmark on line 2 follows %s', (_, change, line) => {
+  expect(marked('a\n bb\nc', 2).change(change)).toEqual([line]);
+});
+
+test('a bookmark on an empty line stays as text is typed there', () => {
+  expect(marked('a\n\nb', 2).change({ from: 2, insert: 'x\ny' })).toEqual([2]);
+});
+
+test('a bookmark past the end moves to the last line', () => {
+  expect(marked('a\nb', 9).now()).toEqual([2]);
+});
+
+test('a bookmark follows Format', () => {
+  const [before, after] = ['if(a){b();\nc()}\nd()', 'if (a) {\n  b();\n  c();\n}\nd();\n'];
+  expect(marked(before, 2, 3).change(editsBetween(before, after))).toEqual([3, 5]);
+});
+
+test('undo puts bookmarks back after their lines were deleted', () => {
+  const document = marked('a\n\nb\nc', 2, 4);
+  expect(document.change({ from: 0, to: 6 })).toEqual([1, 1]);
+  expect(document.run(undo)).toEqual([2, 4]);
+});
+
+test('bookmarks stay with their text through a sort, its undo and its redo', () => {
+  const line = fc.string({ unit: fc.constantFrom('a', 'b'), minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(fc.array(line, { minLength: 1 }), (lines) => {
+      const document = marked(lines.join('\n'), ...lines.map((_, index) => index + 1));
+      for (const command of [lineActions.sortLines, undo, redo]) {
+        document.run(command);
+        expect(document.texts()).toEqual(lines);
+      }
+    }),
+  );
+});
+
+test.each(['sortLines', 'removeBlankLines', 'trimLines'])(
+  'bookmarks follow %s in a long document',
+  (tool) => {
+    const lines = Array.from({ length: 20_000 }, (_, n) => (n % 2 ? '' : ` ${(n * 7919) % 20_011}`));
+    const document = marked(lines.join('\n'), 3, 9999, 19_999);
+    const before = document.texts().map((text) => text.trim());
+    document.run(lineActions[tool]);
+    expect(document.texts().map((text) => text.trim())).toEqual(before);
+  },
+);

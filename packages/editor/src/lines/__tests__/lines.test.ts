@@ -1,0 +1,94 @@
+import { EditorState } from '@codemirror/state';
+import fc from 'fast-check';
+import { lineActions } from '..';
+
+/** `|` is the caret, and `[` and `]` are the ends of a selection. */
+function run(tool, marked, tabSize = 4) {
+  const [anchor, head] = [marked.search(/[|[]/), marked.includes(']') ? marked.indexOf(']') - 1 : undefined];
+  const doc = marked.replace(/[|[\]]/g, '');
+  let state = EditorState.create({
+    doc,
+    selection: { anchor: Math.max(0, anchor), head },
+    extensions: EditorState.tabSize.of(tabSize),
+  });
+  const edits = [];
+  lineActions[tool]({ state, dispatch: (edit) => void (edits.push(edit), (state = edit.state)) });
+  const { from, to } = state.selection.main;
+  const text = state.doc.toString();
+  const shown = text.slice(0, from) + (from === to ? '|' : `[${text.slice(from, to)}]`) + text.slice(to);
+  return { text, shown, edits };
+}
+
+test.each([
+  ['duplicateLine', 'a|b\nc', 'ab\na|b\nc'],
+  ['duplicateLine', 'a\nb|', 'a\nb\nb|'],
+  ['duplicateLine', '[a\nb\n]c', 'a\nb\n[a\nb\n]c'],
+  ['deleteLine', 'a\nb|\nc\n', 'a\n|c\n'],
+  ['deleteLine', 'a\nb|', 'a|'],
+  ['deleteLine', 'a\nb|\n', 'a\n|'],
+  ['deleteLine', '[a\nb\n]c', '|c'],
+  ['sortLines', 'z\n[c\nb]b\na', 'z\n[bb\nc]\na'],
+  ['sortLines', '[b\na\n]0', '[a\nb\n]0'],
+  ['trimLines', ' a \n[ b ]\n c ', ' a \n[b]\n c '],
+  ['trimLineEnds', '  a|b \t\n', '  a|b\n'],
+  ['upperCase', 'a [straße] b', 'a [STRASSE] b'],
+  ['upperCase', 'one př|íliš two', 'one PŘ|ÍLIŠ two'],
+  ['lowerCase', 'A [BÄ]C', 'A [bä]C'],
+])('%s turns %j into %j', (tool, before, after) => {
+  expect(run(tool, before).shown).toBe(after);
+});
+
+test.each([
+  ['sortLines', 'pear\nApple\nébène\nfig\n', 'Apple\nébène\nfig\npear\n'],
+  ['sortLines', 'b\na', 'a\nb'],
+  ['removeDuplicateLines', 'a\nb\na\nA\nb', 'a\nb\nA'],
+  ['removeDuplicateLines', 'a\n\na\n', 'a\n\n'],
+  ['removeBlankLines', '\na\n \t\n\f\nb\n\n', 'a\n\f\nb\n'],
+  ['removeBlankLines', 'a\n  ', 'a'],
+  ['trimLines', '\t a\u00a0 \n', 'a\u00a0\n'],
+  ['tabsToSpaces', 'a\tb\n\tabcd\tc\né😀\tx', 'a   b\n    abcd    c\né😀  x'],
+  ['spacesToTabs', '      a    b\n  \tc\n  d', '\t  a    b\n\tc\n  d'],
+])('with no selection, %s turns %j into %j', (tool, before, after) => {
+  expect(run(tool, before).text).toBe(after);
+});
+
+test('tabs follow the tab size', () => {
+  expect(run('tabsToSpaces', 'a\tb', 2).text).toBe('a b');
+  expect(run('spacesToTabs', '    a', 2).text).toBe('\t\ta');
+});
+
+test.each(Object.keys(lineActions).filter((tool) => tool !== 'duplicateLine'))(
+  '%s makes no undo step where it has nothing to do',
+  (tool) => {
+    expect(run(tool, '').edits).toEqual([]);
+    expect(run(tool, '1\n|').edits).toEqual([]);
+  },
+);
+
+const references = {
+  sortLines: (lines) => [...lines].sort((a, b) => a.localeCompare(b)),
+  removeDuplicateLines: (lines) => [...new Set(lines)],
+  removeBlankLines: (lines) => lines.filter((line) => line.trim()),
+  trimLines: (lines) => lines.map((line) => line.trim()),
+  trimLineEnds: (lines) => lines.map((line) => line.trimEnd()),
+};
+
+test.each(Object.keys(references))('%s agrees with a plain reference, and keeps to its lines', (tool) => {
+  const line = fc.string({ unit: fc.constantFrom('a', 'b', ' ', '\t', '😀', '😁'), maxLength: 3 });
+  fc.assert(
+    fc.property(fc.array(line, { minLength: 1 }), (lines) => {
+      const { text, shown } = run(tool, ` z \n[${lines.join('\n')}\n] z \n z \n`);
+      expect(text).toBe([' z ', ...references[tool](lines), ' z ', ' z ', ''].join('\n'));
+      expect(shown.isWellFormed()).toBe(true);
+    }),
+  );
+});
+
+test.each(Object.keys(references))('%s sends a long document as a few thousand changes', (tool) => {
+  const lines = Array.from({ length: 30_000 }, (_, n) => (n % 3 ? ` ${(n * 7919) % 9001} ` : ''));
+  const { text, edits } = run(tool, `${lines.join('\n')}\n`);
+  let changes = 0;
+  edits[0].changes.iterChangedRanges(() => changes++, true);
+  expect(text).toBe(`${references[tool](lines).join('\n')}\n`);
+  expect(changes).toBeLessThanOrEqual(4000);
+});

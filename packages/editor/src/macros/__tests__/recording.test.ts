@@ -1,0 +1,45 @@
+import { EditorState, Text } from '@codemirror/state';
+import { SharedHistory } from '../../documents/sharedHistory';
+import { Recording } from '../recording';
+
+const text = (content) => Text.of(content.split('\n'));
+const type = (typed) => ({ command: 'type', args: { text: typed } });
+const command = (id) => ({ command: id, args: {} });
+
+test.each([
+  [true, [type('x'), command('duplicateLine')], true],
+  [false, [type('x'), command('duplicateLine')], false],
+  [true, [type('x')], false],
+  [true, [command('deleteLine')], false],
+])('from an empty line: %s, the steps %j need one each time: %s', (fromEmptyLine, steps, needed) => {
+  const recording = new Recording(fromEmptyLine);
+  for (const step of steps) recording.add(step, Text.empty);
+  expect(recording.finish()).toEqual(needed ? [command('goToEmptyLine'), ...steps] : steps);
+});
+
+test('undo takes back the steps that it undid, and redo returns them', () => {
+  const recording = new Recording(false);
+  recording.add(command('caretLeft'), text(''));
+  recording.add(type('a'), text(''));
+  recording.add(type('b'), text('a'));
+  recording.undo(text('ab'), text(''));
+  expect(recording.finish()).toEqual([command('caretLeft')]);
+  recording.redo(text('ab'));
+  expect(recording.finish()).toEqual([command('caretLeft'), type('a'), type('b')]);
+});
+
+test('a group of changes is one undo step, apart from the typing around it', () => {
+  const history = new SharedHistory(Text.empty);
+  const edit = (insert, userEvent = 'input.type') => {
+    const state = EditorState.create({ doc: history.text, selection: { anchor: history.text.length } });
+    history.record(state.update(state.replaceSelection(insert), { userEvent }));
+  };
+  edit('a');
+  const end = history.beginGroup();
+  edit('b');
+  edit('c', 'input.paste');
+  end();
+  edit('d');
+  const undone = [1, 2, 3].map(() => history.travel('undo').newDoc.toString());
+  expect(undone).toEqual(['abc', 'a', '']);
+});
