@@ -35,6 +35,7 @@ export const editCommands: Command[] = [
   documentCommand({
     id: 'cut',
     title: 'Cut',
+    systemKey: 'Mod+X',
     icon: 'cut-outline',
     edits: true,
     async run({ workspace }) {
@@ -44,19 +45,21 @@ export const editCommands: Command[] = [
   documentCommand({
     id: 'copy',
     title: 'Copy',
+    systemKey: 'Mod+C',
     icon: 'copy-outline',
     run: ({ workspace }) => copy(workspace),
   }),
   documentCommand({
     id: 'paste',
     title: 'Paste',
+    systemKey: 'Mod+V',
     icon: 'clipboard-outline',
     edits: true,
     async run({ workspace: { editor, platform } }) {
       await editor.call('act', { action: 'insert', text: await platform.clipboard.read() });
     },
   }),
-  actionCommand({ id: 'selectAll', title: 'Select all', icon: 'scan-outline' }),
+  actionCommand({ id: 'selectAll', title: 'Select all', systemKey: 'Mod+A', icon: 'scan-outline' }),
   actionCommand({ id: 'indent', title: 'Indent', icon: 'chevron-forward', keys: ['Mod+]'], edits: true }),
   actionCommand({ id: 'outdent', title: 'Outdent', icon: 'chevron-back', keys: ['Mod+['], edits: true }),
   actionCommand({

@@ -19,6 +19,8 @@ export interface Command {
   icon: IconName;
   /** Default chords, as `chordOf` names them. */
   keys?: readonly string[];
+  /** The system's own chord for the same thing. It is displayed, and never bound. */
+  systemKey?: string;
   /** It changes a document or a file, so the lock applies. */
   edits?: boolean;
   /** Left out of the palette, because it makes sense only from the toolbar. */

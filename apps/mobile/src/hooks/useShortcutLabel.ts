@@ -6,6 +6,7 @@ import { useDerived, useWorkspace } from './useWorkspace';
 /** A command's first chord as the keyboard labels it, if it has one. */
 export function useShortcutLabel(id: string): string | undefined {
   const workspace = useWorkspace();
-  const chord = useDerived([workspace.shortcuts], () => keysOf(workspace, commandById(id))[0]);
+  const command = commandById(id);
+  const chord = useDerived([workspace.shortcuts], () => keysOf(workspace, command)[0] ?? command.systemKey);
   return chord && chordLabel(chord, workspace.platform.apple);
 }

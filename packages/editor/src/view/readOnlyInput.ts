@@ -14,7 +14,8 @@ export function reportReadOnlyInput(report: () => void): Extension {
       drop: refuse,
       // Cutting still copies.
       cut: (event, view) => void refuse(event, view),
-      keydown: (event, view) => ['Enter', 'Backspace', 'Delete'].includes(event.key) && refuse(event, view),
+      keydown: (event, view) =>
+        ['Enter', 'Backspace', 'Delete', 'Tab'].includes(event.key) && refuse(event, view),
     }),
   );
 }

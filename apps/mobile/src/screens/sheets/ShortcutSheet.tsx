@@ -1,7 +1,7 @@
-import { chordLabel } from '@tabbed/core';
+import { chordLabel, reservedFor } from '@tabbed/core';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { bind, resetKeys, whyRefused } from '../../commands/keys';
+import { bind, keysOf, resetKeys, whyRefused } from '../../commands/keys';
 import { commandById } from '../../commands/table';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -22,6 +22,9 @@ export function ShortcutSheet({ commandId, answer }: DialogProps<'shortcut'>) {
   const command = commandById(commandId);
   const current = useShortcutLabel(commandId);
   const changed = useDerived([shortcuts], () => shortcuts.get(commandId) !== undefined);
+  const removable = useDerived([shortcuts], () =>
+    keysOf(workspace, command).some((key) => !reservedFor(key, platform.apple)),
+  );
   const [chord, setChord] = useState<string | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
 
@@ -56,7 +59,7 @@ export function ShortcutSheet({ commandId, answer }: DialogProps<'shortcut'>) {
     >
       <ChordPicker chord={chord} onChange={propose} />
       <View style={styles.actions}>
-        {current && <Button title="Remove" onPress={() => finish(bind(workspace, command, null))} />}
+        {removable && <Button title="Remove" onPress={() => finish(bind(workspace, command, null))} />}
         {changed && <Button title="Reset" onPress={() => finish(resetKeys(workspace, command))} />}
       </View>
     </Sheet>
