@@ -30,6 +30,7 @@ export async function resolveInterruptedSave(
   }
   const target = way === 'save as' ? await files.pickSaveTarget(save.target.name) : save.target;
   if (!target) return;
+  await files.prepareToWrite(target.uri);
   await files.reconnect(target.uri);
   const document = tabs.withFile(target.uri);
   const write = () => writer.resolve(save, way === 'restore' ? 'old' : 'new', target);

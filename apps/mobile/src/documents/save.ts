@@ -15,7 +15,7 @@ export function save(workspace: Workspace, document: OpenDocument): Promise<bool
     if (!file) return saveElsewhere(workspace, document);
     if (!document.dirty) return true;
     // The browser asks for leave to write only just after a gesture.
-    await workspace.files.reconnect(file.uri).catch(() => false);
+    await workspace.files.prepareToWrite(file.uri);
     const chosen = format.mixed ? await askFormat(workspace, document) : format;
     return chosen !== null && write(workspace, document, file, chosen, 'same file');
   });
