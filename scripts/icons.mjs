@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
 
+import { launchOptions } from './chromium.mjs';
+
 const INK = '#F3F4F8';
 const GROUND = '#000000';
 
@@ -35,7 +37,7 @@ function drawing({ scale, ground = 'none', radius = 0, ink = INK }) {
   </svg>`;
 }
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM });
+const browser = await chromium.launch(launchOptions());
 const page = await browser.newPage();
 for (const icon of ICONS) {
   await page.setViewportSize({ width: icon.size, height: icon.size });

@@ -67,7 +67,7 @@ export interface Files {
   /**
    * Resolves to a file that exists, and may be empty. Null when the user cancels.
    *
-   * When the user picks an existing file and confirms Replace, its old bytes are gone before this resolves:
+   * When the user picks an existing file, its old bytes are gone before this resolves:
    * Chromium truncates it and iOS puts an empty file in its place. That holds for a file that is open in a tab,
    * too, and cancelling a later step can't undo it. So check what can be checked before calling this.
    */
