@@ -8,6 +8,8 @@ const { npm_command: command, INIT_CWD: typedIn = root } = process.env;
 const fromOutside = !join(realpathSync(typedIn), sep).startsWith(root);
 
 if (fromOutside || command === 'pack' || command === 'publish') {
+  // The build's own npm commands must not inherit `-g`, `--prefix` or `--dry-run`.
+  for (const flag of ['global', 'location', 'prefix', 'dry_run']) delete process.env[`npm_config_${flag}`];
   ensureInstalled();
   ensureBuilt();
 }
