@@ -113,7 +113,23 @@ test('the trial ends while the app is open, and unsaved text stays as a draft', 
   expect(String(await app.read('notes.txt'))).toBe('saved');
 });
 
-test('while locked, no command in the palette changes a document or a file', async ({ app }) => {
+/** Runs a command from the palette, or a hidden one as a shortcut would. False if it is unavailable. */
+async function attempt(app, { id, title, hidden }) {
+  if (hidden) {
+    await app
+      .editor()
+      .evaluate((_, command) => parent.postMessage({ event: 'command', data: { command } }), id);
+    return true;
+  }
+  await app.button('Command palette').click();
+  await app.page.getByLabel('Search commands').fill(title);
+  const row = app.page.getByRole('menuitem').filter({ has: app.page.getByText(title, { exact: true }) });
+  const available = await row.isEnabled();
+  if (available) await row.click();
+  return available;
+}
+
+test('while locked, no command in the table changes a document or a file', async ({ app }) => {
   test.slow();
   // Unsorted, repeated, padded and badly formatted, so that any tool would find something to change.
   const saved = 'b( 1 );  \n\n\tA(2);\n    a(3);\na(3);\n';
@@ -126,21 +142,15 @@ test('while locked, no command in the palette changes a document or a file', asy
   await expect(app.pill('access')).toHaveText('Trial ended');
 
   const tab = app.tab('tools.js, unsaved').first();
-  for (const { title, edits } of commands.filter(({ hidden }) => !hidden)) {
-    await test.step(title, async () => {
+  for (const command of commands) {
+    await test.step(command.title, async () => {
       await tab.click();
       await (
         await app.view()
       ).evaluate((view) => {
         view.dispatch({ selection: { anchor: 0, head: view.state.doc.length } });
       });
-      await app.button('Command palette').click();
-      await app.page.getByLabel('Search commands').fill(title);
-      const row = app.page.getByRole('menuitem').filter({ has: app.page.getByText(title, { exact: true }) });
-      if (await row.isEnabled()) {
-        await row.click();
-        if (edits) await expect(prompt(app)).toBeVisible();
-      }
+      if ((await attempt(app, command)) && command.edits) await expect(prompt(app)).toBeVisible();
       await expect(async () => {
         if (await app.dialog.isVisible()) await app.press('Escape');
         if (await app.button('Back').isVisible()) await app.button('Back').click();
