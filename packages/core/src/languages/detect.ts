@@ -30,11 +30,18 @@ export function detectLanguage(
   );
 }
 
+/** A brace alone could start a note, so JSON's must be followed by a key or its closer. */
+const OPENINGS = [
+  [/^<\?xml\b/, 'xml'],
+  [/^<\?php\s/, 'php'],
+  [/^\s*\{\s*["}]/, 'json'],
+] as const;
+
 function sniff(start: string): Language | undefined {
   const program = /^#![ \t]*(?:\S*\/)?(?:env[ \t]+(?:(?:-\S+|\S+=\S*)[ \t]+)*)?([a-z-]+)[\d.]*(?:\s|$)/.exec(
     start,
   )?.[1];
   if (program) return builtInLanguages.find(({ interpreters }) => interpreters.includes(program));
-  const id = start.startsWith('<?xml') ? 'xml' : /^\s*\{\s*["}]/.test(start) ? 'json' : null;
+  const id = OPENINGS.find(([opening]) => opening.test(start))?.[1];
   return builtInLanguages.find((language) => language.id === id);
 }

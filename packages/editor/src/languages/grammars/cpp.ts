@@ -7,7 +7,7 @@ import { adapt, docComments, either, escapes, QUOTED, SLASH_COMMENT } from './ad
 
 const CHARACTER = /(?<!\b\d[\w']*)'(?:[^'\\\n]|\\.)+'/;
 
-const RAW_STRING = /R"(?<fence>[^\s()\\]{0,16})\([^]*?\)\k<fence>"/;
+const RAW_STRING = /R"(?<fence>[^\s()\\]{0,16})\([^]*?(?:\)\k<fence>"|(?![^]))/;
 const DIRECTIVE = new RegExp(
   String.raw`^[ \t]*#(?:${either(SLASH_COMMENT, QUOTED, CHARACTER).source}|\\\n|.)*`,
 );

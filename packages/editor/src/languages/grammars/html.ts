@@ -57,10 +57,11 @@ export function htmlLanguage(matchClosingTags: boolean) {
     ],
   });
   return adapt(language as LRLanguage, {
+    // The grammar reads a bare `&`, as in a URL, on to the next `;`. In scripts, `|` has the same colours.
+    mask: (text) => text.replace(/&(?=[\w&])(?!\w+;)|(?<=&)&/g, '|'),
     props: [
       styleTags({
         'EntityReference CharacterReference': tags.escape,
-        'AttributeValue/InvalidEntity': tags.string,
       }),
     ],
   });

@@ -5,7 +5,8 @@ import {
   tsxLanguage,
   typescriptLanguage,
 } from '@codemirror/lang-javascript';
-import type { LRLanguage } from '@codemirror/language';
+import { bracketMatchingHandle, type LRLanguage } from '@codemirror/language';
+import { NodeProp } from '@lezer/common';
 import { styleTags, tags } from '@lezer/highlight';
 import { Braces, GAP, slashComments } from '../lexicons/braces';
 import { closeBefore, delimited, endStatement, match, Mode, on } from '../window/lexicon';
@@ -106,6 +107,10 @@ function mended(stock: LRLanguage) {
       VariableName: rename(['undefined NaN Infinity', tags.atom]),
     },
     props: [
+      // These make Enter between two tags open a line, and make the tags match like brackets.
+      NodeProp.closedBy.add({ JSXOpenTag: ['JSXCloseTag'] }),
+      NodeProp.openedBy.add({ JSXCloseTag: ['JSXOpenTag'] }),
+      bracketMatchingHandle.add({ 'JSXOpenTag JSXCloseTag': (tag) => tag.firstChild?.nextSibling ?? null }),
       styleTags({
         'MethodDeclaration/PropertyDefinition MethodType/PropertyDefinition': tags.function(
           tags.definition(tags.propertyName),

@@ -54,6 +54,9 @@ export const rust: Grammar = {
     mends: {
       'LineComment BlockComment': docComments,
       Char: escapes,
+      '!': (_, paint, { node: { prevSibling: name, from } }) => {
+        if (name?.name === 'Identifier' && name.to === from) paint(0, 1, tags.macroName);
+      },
       'Identifier BoundIdentifier': names,
       'Attribute InnerAttribute': retag([/^#!?\[|\]$/, tags.annotation]),
       'String RawString': (text, paint, node) => {
@@ -72,9 +75,14 @@ export const rust: Grammar = {
         'CallExpression/ScopedIdentifier/Identifier GenericFunction/Identifier GenericFunction/ScopedIdentifier/Identifier':
           tags.function(tags.variableName),
         'GenericFunction/FieldExpression/FieldIdentifier': tags.function(tags.propertyName),
-        'LogicOp/"!"': tags.logicOperator,
+        '"!"': tags.logicOperator,
+        'MacroInvocation/"!" MacroDefinition/"!"': tags.macroName,
       }),
     ],
   }),
   lexicon: root,
+  // An apostrophe mostly starts a lifetime, which has no partner.
+  support: rustLanguage.data.of({
+    closeBrackets: { brackets: ['(', '[', '{', '"'], stringPrefixes: ['b', 'c', 'r', 'br', 'cr'] },
+  }),
 };

@@ -1,4 +1,5 @@
 import { yamlLanguage } from '@codemirror/lang-yaml';
+import { indentService, syntaxTree } from '@codemirror/language';
 import { styleTags, tags } from '@lezer/highlight';
 import { columnAt, indentAt, lineBreaks, nextCodeLine } from '../lexicons/lines';
 import { close, delimited, endStatement, lineComment, match, Mode, on } from '../window/lexicon';
@@ -41,20 +42,20 @@ function enterLine(scan: Scanner) {
   while (Number(scan.region.label) > deepest) scan.close();
   const level = scan.region === region && isAt(AFTER_KEY, scan) ? deepest : indent;
   if (level <= Number(scan.region.label)) return scan.endStatement();
-  scan.open(isAt(ON_ITEM_LINE, scan) ? firstOfItem : block, '', level);
+  scan.open(block(scan), '', level);
 }
 
 /** The header takes in the scalar's first line, which sets its indentation. */
 function enterScalar(scan: Scanner) {
   const indent = indentAt(scan, scan.text.lastIndexOf('\n', scan.end - 1) + 1);
   const afterDash = /- +$/.test(scan.text.slice(Math.max(0, scan.start - 9), scan.start));
-  if (indent + (afterDash ? 2 : 0) > Number(scan.region.label)) scan.open(scalar, '', indent);
+  if (indent + (afterDash ? 2 : 0) > Number(scan.region.label)) scan.open(scalar(scan), '', indent);
   else scan.end = scan.start + 1;
 }
 
 const nodes = (): Rule[] => [
   ...values(VALUE_START),
-  match('-', /(?<=^[ \t-]*)- +(?=\S)/m, (scan) => scan.open(block, '', columnAt(scan, scan.end))),
+  match('-', /(?<=^[ \t-]*)- +(?=\S)/m, (scan) => scan.open(item, '', columnAt(scan, scan.end))),
   match(
     '|>',
     new RegExp(String.raw`${VALUE_START}.[-+\d]{0,2}(?:[ \t]+#.*)?[ \t]*\n\s*\S.*`, 'm'),
@@ -62,17 +63,29 @@ const nodes = (): Rule[] => [
   ),
   nextCodeLine(enterLine),
 ];
-const block = new Mode(nodes, { fold: 'lines' });
-/** The item that starts on the same line folds in its place. */
-const firstOfItem = new Mode(nodes);
-const scalar = new Mode(
-  () => [
-    lineBreaks((scan) =>
-      indentAt(scan, scan.end) < Number(scan.region.label) ? scan.closeBefore() : scan.endStatement(),
-    ),
-  ],
-  { fold: 'lines' },
-);
+const scalarLines = () => [
+  lineBreaks((scan) =>
+    indentAt(scan, scan.end) < Number(scan.region.label) ? scan.closeBefore() : scan.endStatement(),
+  ),
+];
+
+/** A value that starts on the line of a sequence's item leaves that line's fold to the item. */
+function valueMode(rules: () => Rule[]): (scan: Scanner) => Mode {
+  const [folding, plain] = [new Mode(rules, { fold: 'lines' }), new Mode(rules)];
+  return (scan) => (isAt(ON_ITEM_LINE, scan) ? plain : folding);
+}
+
+const item = new Mode(nodes, { fold: 'lines' });
+const block = valueMode(nodes);
+const scalar = valueMode(scalarLines);
+
+/** The grammar does not indent after a key that has no value yet. */
+const afterKey = indentService.of((context, pos) => {
+  if (context.simulatedBreak !== pos || syntaxTree(context.state).resolveInner(pos, -1).name !== ':') return;
+  const { text } = context.lineAt(pos, -1);
+  const margin = /^(?:[ \t]|- )*/.exec(text)![0];
+  return context.countColumn(text, margin.length) + context.unit;
+});
 
 export const yaml: Grammar = {
   language: adapt(yamlLanguage, {
@@ -80,4 +93,5 @@ export const yaml: Grammar = {
     props: [styleTags({ 'Literal BlockLiteralContent': tags.string, BlockLiteralHeader: tags.keyword })],
   }),
   lexicon: new Mode(nodes),
+  support: afterKey,
 };

@@ -78,7 +78,7 @@ const blocks = (): Rule[] => [
     openSection(scan, scan.text[scan.start] === '=' ? 1 : 2),
   ),
   match('`~', FENCE, (scan) => scan.open(fence, '', /^(.)\1+/.exec(tokenOf(scan))![0])),
-  match('|-:', /^(?=.*\|)[ |:]*-[- |:]*$/m, (scan) => scan.open(table)),
+  match('|-:', /^(?:\|.*\n)?(?=.*\|)[ |:]*-[- |:]*$/m, (scan) => scan.open(table)),
   match('-*+0123456789', new RegExp(String.raw`(?<=^[ \t]*)${MARKER}(?:(?!\x60{3}|~{3}).+)?`, 'm'), (scan) =>
     scan.open(item, '', indentAt(scan, scan.text.lastIndexOf('\n', scan.start) + 1)),
   ),

@@ -40,7 +40,7 @@ export function probe(grammar, lexer) {
 
   const whole = StreamLanguage.define(streamParser(lexer)).parser;
   const paintWhole = (text) =>
-    paintTree(whole.parse(text), (from, to) => text.slice(from, to), { from: 0, to: text.length });
+    paintTree(whole.parse(text), [{ from: 0, text }], { from: 0, to: text.length });
 
   /** The ranges with a line between their ends that one pass over the whole text finds, as pairs of lines. */
   function rangesOfWhole(text) {

@@ -1,0 +1,181 @@
+/** @jest-environment jsdom */
+import { foldedRanges } from '@codemirror/language';
+import { EditorView, runScopeHandlers } from '@codemirror/view';
+import { builtInLanguages } from '@tabbed/core';
+import { foldAll, toggleComment, toggleFold, unfoldAll } from '..';
+import { samples } from './samples';
+import { extensionFor, stateIn } from './support';
+
+let view;
+afterEach(() => view?.destroy());
+
+async function open(id, text) {
+  view?.destroy();
+  view = new EditorView({ state: await stateIn(id, text) });
+}
+
+function withCaret({ doc, selection } = view.state) {
+  return `${doc.sliceString(0, selection.main.head)}‸${doc.sliceString(selection.main.head)}`;
+}
+
+function type(keys) {
+  for (const key of keys) {
+    const { from, to } = view.state.selection.main;
+    const insert = () => view.state.update(view.state.replaceSelection(key), { userEvent: 'input.type' });
+    if (key === '\n') runScopeHandlers(view, new KeyboardEvent('keydown', { key: 'Enter' }), 'editor');
+    else if (!view.state.facet(EditorView.inputHandler).some((handle) => handle(view, from, to, key, insert)))
+      view.dispatch(insert());
+  }
+}
+
+/** The text with `…` for what is folded. */
+function folded() {
+  let [text, end] = ['', 0];
+  foldedRanges(view.state).between(0, view.state.doc.length, (from, to) => {
+    text += `${view.state.sliceDoc(end, from)}…`;
+    end = to;
+  });
+  return text + view.state.sliceDoc(end);
+}
+
+const BRACED = ['javascript', 'typescript', 'jsx', 'tsx', 'c', 'cpp', 'java', 'go', 'rust'];
+
+it('gives plain text no extensions at all', async () => {
+  expect(await extensionFor('text')).toEqual([]);
+});
+
+describe('typing', () => {
+  it.each([
+    ['javascript', '‸', 'if (a) {\nb("c', 'if (a) {\n  b("c‸")\n}'],
+    ['typescript', '‸', 'interface A {\nb: [', 'interface A {\n  b: [‸]\n}'],
+    ['jsx', '‸', 'x = <a>\n', 'x = <a>\n  ‸\n</a>'],
+    ['tsx', '‸', 'x = <A b="c">\n', 'x = <A b="c">\n  ‸\n</A>'],
+    ['python', '‸', 'if a:\nb\nelse:\n"""', 'if a:\n  b\nelse:\n  """‸"""'],
+    ['c', 'void f() {\n  if (a)‸\n}', '\nb;\n', 'void f() {\n  if (a)\n    b;\n  ‸\n}'],
+    ['cpp', '‸', 'class A {\nint b[', 'class A {\n  int b[‸]\n}'],
+    ['java', '‸', 'class A {\nvoid f() {\n', 'class A {\n  void f() {\n    ‸\n  }\n}'],
+    ['go', 'func f() {\n  g()‸', '\n}', 'func f() {\n  g()\n}‸'],
+    ['rust', '‸', "fn f<'a>(b: &'a u8) {\n", "fn f<'a>(b: &'a u8) {\n  ‸\n}"],
+    ['rust', 'fn f() { g(‸) }', "'a", "fn f() { g('a‸) }"],
+    ['php', '<?php\n‸', 'if ($a) {\n', '<?php\nif ($a) {\n  ‸\n}'],
+    ['sql', '‸', "select a\nfrom (\n'", "select a\nfrom (\n  '‸'\n)"],
+    [
+      'html',
+      '‸',
+      '<div>\n<script>\nif (a) {\n',
+      '<div>\n  <script>\n    if (a) {\n      ‸\n    }\n  </script>\n</div>',
+    ],
+    ['css', '‸', 'a {\n', 'a {\n  ‸\n}'],
+    ['json', '‸', '{\n"a": [\n', '{\n  "a": [\n    ‸\n  ]\n}'],
+    ['xml', '‸', '<a>\n', '<a>\n  ‸\n</a>'],
+    ['yaml', 'a:\n  b: 1‸', '\nc: [', 'a:\n  b: 1\n  c: [‸]'],
+    ['yaml', '‸', 'a:\n- b:\n', 'a:\n  - b:\n      ‸'],
+    ['markdown', '‸', "- it's\n(", "- it's\n- (‸)"],
+  ])('indents and pairs in %s', async (id, text, keys, expected) => {
+    await open(id, text);
+    type(keys);
+    expect(withCaret()).toBe(expected);
+  });
+
+  it('closes a tag and a brace that were opened many chunks before', async () => {
+    await open('xml', `<a>\n  <far>\n${'    <b/>\n'.repeat(2000)}    ‸`);
+    type('</');
+    expect(withCaret().slice(-10)).toBe('\n  </far>‸');
+    await open('rust', `mod a {\n  mod b {\n${'    use c;\n'.repeat(2000)}    ‸`);
+    type('}');
+    expect(withCaret().slice(-5)).toBe('\n  }‸');
+  });
+});
+
+describe('toggling a comment', () => {
+  const toggled = (state) => {
+    toggleComment({ state, dispatch: (tr) => (state = tr.state) });
+    return state;
+  };
+
+  it.each(builtInLanguages.filter(({ grammar }) => grammar).map((language) => [language.id, language]))(
+    "uses the tokens of %s's row, and undoes itself",
+    async (id, { lineComment, blockComment }) => {
+      const start = id === 'php' ? '<?php\n' : '';
+      const commented = toggled(await stateIn(id, `${start}x‸`));
+      const expected = lineComment ? `${lineComment} x` : `${blockComment[0]} x ${blockComment[1]}`;
+      expect(commented.doc.toString()).toBe(start + expected);
+      expect(toggled(commented).doc.toString()).toBe(`${start}x`);
+    },
+  );
+
+  it.each([
+    ['html', `<script>\n${'a();\n'.repeat(3000)}b‸\n</script>`, '// b'],
+    ['html', `<style>\n${'a {}\n'.repeat(3000)}b‸ {}\n</style>`, '/* b {} */'],
+    ['php', `<?php\n${'a();\n'.repeat(3000)}?>\n<p>\n<br>‸\n</p>`, '<!-- <br> -->'],
+    ['jsx', `<a>\n${'<b />\n'.repeat(3000)}<c />‸\n</a>`, '{/* <c /> */}'],
+  ])('uses the tokens of the language nested at the caret, far into %s', async (id, text, expected) => {
+    const { doc, selection } = toggled(await stateIn(id, text));
+    expect(doc.lineAt(selection.main.head).text).toBe(expected);
+  });
+});
+
+describe('folding', () => {
+  it.each([
+    ...BRACED.map((id) => [id, '/*\n}\n*/\na {\n"}"\n} b {\nc\n}\nd {\n}', '/*…*/\na {…} b {…}\nd {\n}']),
+    ['tsx', 'x = <A>\n<b />\n</A>;', 'x = <A>…</A>;'],
+    ['python', 'def f():\n  a\n\n  b\n\n# c\nd = [\n1,\n]', 'def f():…\n\n# c\nd = […]'],
+    ['php', '<?php\nif (1) {\n?>\n}\n<?php\n}', '<?php\nif (1) {…}'],
+    ['sql', "select ';'\nfrom t;\nselect 1;", "select ';'…;\nselect 1;"],
+    ['html', '<ul>\n<li>a\n<li>b\n</ul>\n<br>\n<p>\nc\n</P>', '<ul>…</ul>\n<br>\n<p>…</P>'],
+    ['css', 'a {\ntop: 0;\n}', 'a {…}'],
+    ['json', '[\n"]"\n]', '[…]'],
+    ['xml', '<a>\n<a/>\n</a>', '<a>…</a>'],
+    ['yaml', 'a:\n- b\n- c\nd: |\n  e\n\nf: 1', 'a:…\nd: |…\n\nf: 1'],
+    ['markdown', '# A\n## B\n```\n# c\n```\n\n# D\ne', '# A…\n\n# D…'],
+  ])('folds and unfolds everything in %s', async (id, text, expected) => {
+    await open(id, text);
+    foldAll(view);
+    expect(folded()).toBe(expected);
+    unfoldAll(view);
+    expect(folded()).toBe(text);
+  });
+
+  it('folds the region around the caret though both its ends are far away, and moves the caret out', async () => {
+    const members = samples.java.units[0].repeat(300);
+    await open('java', `class A {\n${members}  ‸int a;\n${members}}\nclass B {}`);
+    toggleFold(view);
+    expect(folded()).toBe('class A {…}\nclass B {}');
+    expect(view.state.selection.main.head).toBe('class A {'.length);
+    toggleFold(view);
+    expect(foldedRanges(view.state).size).toBe(0);
+  });
+
+  it('does nothing in plain text', async () => {
+    await open('text', 'a {\nb\n}');
+    expect([toggleFold(view), foldAll(view)]).toEqual([false, false]);
+  });
+});
+
+describe('bracket matching', () => {
+  const marked = (name) =>
+    view.state.facet(EditorView.decorations).flatMap((source) => {
+      const found = [];
+      (typeof source === 'function' ? source(view) : source).between(
+        0,
+        view.state.doc.length,
+        (from, _, mark) => {
+          if (mark.spec.class === name) found.push(from);
+        },
+      );
+      return found;
+    });
+
+  it('finds a partner many chunks away, in both directions, past brackets in strings', async () => {
+    const text = `fn f() {\n${'  g("}");\n'.repeat(900)}}`;
+    for (const caret of [7, text.length]) {
+      await open('rust', `${text.slice(0, caret)}‸${text.slice(caret)}`);
+      expect(marked('cm-matchingBracket')).toEqual([7, text.length - 1]);
+    }
+  });
+
+  it('finds the name in a closing tag many chunks away', async () => {
+    await open('xml', `<ro‸ot>\n${'<a/>\n'.repeat(900)}</root>`);
+    expect(marked('cm-matchingBracket')).toEqual([1, view.state.doc.length - 5]);
+  });
+});

@@ -1,0 +1,91 @@
+import { Language } from '@codemirror/language';
+import { EditorState, Text } from '@codemirror/state';
+import { EditorView } from '@codemirror/view';
+import fc from 'fast-check';
+import { windowed } from '..';
+import { samples } from '../../__tests__/samples';
+import { annotate, classesIn, extensionFor, stateIn } from '../../__tests__/support';
+import { loadGrammar } from '../../grammars';
+import { outermostFolds } from '../folds';
+import { Mode, on } from '../lexicon';
+import { Outline } from '../outline';
+import { PieceParser } from '../parsers';
+import { piecesOf } from '../pieces';
+import { outlineField } from '../syntax';
+
+const annotateEnd = (state, length) => annotate(state, state.doc.length - length);
+
+describe('one very long line', () => {
+  it.each([
+    ['json', `[${'{"a":["]",1]},'.repeat(20_000)}{"z":2}]`, 8, '{property‹"z"›:number‹2›}]'],
+    ['json', `{"a":"${'\\" //'.repeat(20_000)}x","z":2}`, 9, 'string‹x"›,property‹"z"›:number‹2›}'],
+    ['javascript', `(()=>{var ${'a=/"/,'.repeat(20_000)}z=2})()`, 7, 'z=number‹2›})()'],
+    ['javascript', `// ${'"a '.repeat(20_000)}if`, 2, 'comment‹if›'],
+    ['css', `${'a{top:0}'.repeat(20_000)}.z{top:2}`, 9, '.type‹z›{property‹top›:number‹2›}'],
+    ['xml', `<r><p d="${'M1 > '.repeat(20_000)}z"/></r>`, 8, 'string‹z"›/></type‹r›>'],
+    ['sql', `insert into t values ${"(1,'a'),".repeat(20_000)}(2,'z');`, 8, "(number‹2›,string‹'z'›);"],
+  ])('is coloured to its end in %s', async (id, text, length, expected) => {
+    expect(annotateEnd(await stateIn(id, text), length)).toBe(expected);
+  });
+});
+
+it.each(Object.keys(samples))('scans and parses any text as %s, in chunks of bounded size', async (id) => {
+  const extensions = await extensionFor(id);
+  const { around, units, quotes } = samples[id];
+  const scraps = [
+    ...new Set(around(units.join('') + quotes.flat().join('')).match(/\w+|\W{1,2}/g)),
+    '\\',
+    '😀',
+  ];
+  const burst = fc
+    .tuple(
+      fc.array(fc.constantFrom(...scraps), { minLength: 1, maxLength: 12 }),
+      fc.constantFrom(1, 1, 9, 900),
+    )
+    .map(([parts, times]) => parts.join('').repeat(times));
+  const property = fc.property(fc.array(burst, { maxLength: 6 }), (bursts) => {
+    const state = EditorState.create({ doc: bursts.join(''), extensions });
+    const { doc } = state;
+    for (const chunk of state.field(outlineField).chunksBetween(0, doc.length)) {
+      expect(chunk.to - chunk.from).toBeLessThanOrEqual(9001);
+    }
+    expect(classesIn(state, Math.max(0, doc.length - 9))).toHaveLength(Math.min(9, doc.length));
+    for (const { from, to } of outermostFolds(state)) expect(from < to && to <= doc.length).toBe(true);
+  });
+  fc.assert(property, { numRuns: Number(process.env.RUNS ?? 8), endOnFailure: true });
+});
+
+it('scans only near an edit again, however far off the next look is', () => {
+  let lines = 0;
+  const lexicon = new Mode(() => [on('\n', (scan) => (lines++, scan.endStatement()))]);
+  const state = EditorState.create({ doc: Text.of(Array(50_000).fill('some more words')) });
+  const outline = Outline.of(state.doc, lexicon);
+  outline.chunkAt(state.doc.length);
+  const { changes, newDoc } = state.update({ changes: { from: 20_000, insert: 'x' } });
+  lines = 0;
+  expect(outline.edit(changes, newDoc).chunkAt(newDoc.length).to).toBe(newDoc.length);
+  expect(lines).toBeLessThan(2000);
+});
+
+it('parses a few thousand characters to colour the end of a long class', async () => {
+  const state = await stateIn('java', samples.java.around(samples.java.units.join('').repeat(2000)));
+  const pieces = piecesOf(state.doc, state.field(outlineField).chunkAt(state.doc.length));
+  expect(pieces.map(({ text }) => text).join('').length).toBeLessThan(3000);
+});
+
+it('leaves text editable, and reports the fault, when a grammar throws', async () => {
+  const { language, lexicon } = await loadGrammar('json');
+  const broken = new PieceParser(() => {
+    throw new Error('broken');
+  });
+  const report = jest.fn();
+  const state = EditorState.create({
+    doc: '[1]',
+    extensions: [
+      windowed({ language: new Language(language.data, broken), lexicon }),
+      EditorView.exceptionSink.of(report),
+    ],
+  });
+  expect(annotate(state.update({ changes: { from: 2, insert: ', 2' } }).state)).toBe('[1, 2]');
+  expect(report).toHaveBeenCalledWith(new Error('broken'));
+});
