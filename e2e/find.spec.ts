@@ -77,6 +77,33 @@ test('Replace takes one match, and Replace all the rest as one undo step', async
   expect(String(await app.read('pairs.ini'))).toBe('1\ta\r\nb=2\r\nc=3');
 });
 
+test('Replace all of thousands of matches keeps a bookmark with its line, through undo too', async ({
+  app,
+}) => {
+  const text = Array.from({ length: 3000 }, (_, index) => `line ${index + 1}, foo`).join('\n');
+  const goTo = async (line) =>
+    (await app.view()).evaluate((view, line) => {
+      view.dispatch({ selection: { anchor: view.state.doc.line(line).from }, scrollIntoView: true });
+    }, line);
+  const bookmark = app.frame.locator('.cm-activeLineGutter .cm-bookmark');
+  await app.open('a.txt', text);
+  await goTo(2000);
+  await app.run('Add or remove bookmark');
+  await expect(bookmark).toBeVisible();
+  await goTo(1);
+  await find(app, ', foo', 'Regular expression');
+  await field(app, 'Replace with').fill('\\nbar');
+  await app.button('Replace all').click();
+  await expect(app.alert).toContainText('Replaced 3,000 matches.');
+  expect(await app.text()).toBe(text.replaceAll(', foo', '\nbar'));
+  await goTo(3999);
+  await expect(bookmark).toBeVisible();
+  await app.button('Undo').click();
+  await expect.poll(() => app.text()).toBe(text);
+  await goTo(2000);
+  await expect(bookmark).toBeVisible();
+});
+
 test('Replace moves on from a match of no length', async ({ app }) => {
   await app.open('a.txt', 'a\nb\nc');
   await find(app, '$', 'Regular expression');

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { fontFamily } from '../fonts';
+import { fontFamily, noLigatures } from '../fonts';
 import { themedStyles, useColors } from '../hooks/useTheme';
 import { corner, space, TOUCH } from '../theme';
 
@@ -37,6 +37,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.strongLine,
     backgroundColor: colors.field,
     color: colors.text,
+    ...noLigatures,
     fontFamily: fontFamily.regular,
     fontSize: 15,
   },

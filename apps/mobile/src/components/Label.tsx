@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { fontFamily } from '../fonts';
+import { fontFamily, noLigatures } from '../fonts';
 import { useColors } from '../hooks/useTheme';
 import type { Colors } from '../theme';
 
@@ -11,7 +11,11 @@ interface LabelProps extends TextProps {
 /** All of the app's text. */
 export function Label({ kind = 'body', tone = 'text', style, ...rest }: LabelProps) {
   return (
-    <Text maxFontSizeMultiplier={1.6} {...rest} style={[kinds[kind], { color: useColors()[tone] }, style]} />
+    <Text
+      maxFontSizeMultiplier={1.6}
+      {...rest}
+      style={[kinds[kind], noLigatures, { color: useColors()[tone] }, style]}
+    />
   );
 }
 

@@ -1,10 +1,13 @@
 import type { Page } from '../page';
 
-/** The places in the active document that must stay with their text through Replace all, ascending. */
+/** The carets, scroll positions and bookmarks of the active document, as ascending offsets. */
 export function landmarksOf({ panes }: Page): number[] {
-  const { active } = panes;
-  const positions = [active, panes.other(active)].map((pane) =>
-    pane.document === active.document ? pane.position : active.document?.positions[pane.index],
-  );
-  return positions.flatMap((at) => (at ? [at.anchor, at.head, at.top] : [])).sort((a, b) => a - b);
+  const { document } = panes.active;
+  if (!document) return [];
+  const places = [panes.active, panes.other(panes.active)].flatMap((pane) => {
+    const at = pane.document === document ? pane.position : document.positions[pane.index];
+    return at ? [at.anchor, at.head, at.top] : [];
+  });
+  const bookmarks = document.bookmarks.all.map(({ line }) => document.text.line(line).from);
+  return [...places, ...bookmarks].sort((a, b) => a - b);
 }

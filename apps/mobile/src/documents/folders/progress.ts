@@ -1,7 +1,7 @@
 import type { FolderView, Hit, Report, Skipped } from './folderView';
 
-/** The screen hears of progress at most this often, since there may be thousands of files a second. */
-const REPORT_MS = 100;
+/** After the first hit, the screen hears of progress only this often, since drawing it takes time from the search. */
+const REPORT_MS = 400;
 
 /** The report of a search or a replacement while it grows. Starting one cancels the one before. */
 export class Progress {
@@ -27,7 +27,10 @@ export class Progress {
   }
 
   changed(): void {
-    if (this.running) this.timer ??= setTimeout(() => this.publish(), REPORT_MS);
+    if (!this.running) return;
+    const firstHit = this.hits.length > 0 && this.view.state.report?.hits.length === 0;
+    if (firstHit) this.publish();
+    else this.timer ??= setTimeout(() => this.publish(), REPORT_MS);
   }
 
   /** Nothing that happens after the first call is reported. */

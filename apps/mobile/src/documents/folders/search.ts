@@ -62,7 +62,6 @@ export async function searchFolder(workspace: Workspace): Promise<void> {
     return async () => {
       const result = await outcome;
       progress.files++;
-      progress.changed();
       if ('error' in result) {
         // Any other fault lies with the pattern or the page, and every file would meet it.
         if (!(result.error instanceof FileError)) throw result.error;
@@ -72,6 +71,7 @@ export async function searchFolder(workspace: Workspace): Promise<void> {
         progress.matches += result.hit.count;
         lines += result.hit.lines.length;
       }
+      progress.changed();
     };
   };
 

@@ -42,14 +42,21 @@ const noteOn = ({ count, lines, more, hash, ambiguous }: Hit) =>
     .filter(Boolean)
     .join(' · ');
 
-/** Each file over its lines, and then the files that were skipped. */
-export function rowsOf({ hits, skipped }: Report): ReportRow[] {
-  const rows: ReportRow[] = [];
-  for (const hit of hits) {
-    const { file, lines } = hit;
-    rows.push({ kind: 'file', file, note: noteOn(hit), line: lines[0] });
-    for (const line of lines) rows.push({ kind: 'line', file, line });
-  }
-  for (const { file, reason } of skipped) rows.push({ kind: 'skipped', file, note: reason });
+/** A hit keeps its rows while the report grows, so that they aren't drawn again. */
+const rowsByHit = new WeakMap<Hit, ReportRow[]>();
+
+function rowsOfHit(hit: Hit): ReportRow[] {
+  const { file, lines } = hit;
+  const rows = rowsByHit.get(hit) ?? [
+    { kind: 'file', file, note: noteOn(hit), line: lines[0] },
+    ...lines.map((line) => ({ kind: 'line' as const, file, line })),
+  ];
+  rowsByHit.set(hit, rows);
   return rows;
 }
+
+/** Each file over its lines, and then the files that were skipped. */
+export const rowsOf = ({ hits, skipped }: Report): ReportRow[] => [
+  ...hits.flatMap(rowsOfHit),
+  ...skipped.map(({ file, reason }) => ({ kind: 'skipped' as const, file, note: reason })),
+];

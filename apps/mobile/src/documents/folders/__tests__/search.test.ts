@@ -1,0 +1,64 @@
+import { accessDenied } from '../../../platform/files/errors';
+import { emptyQuery } from '../../../state/find';
+import { FolderView, pathOf } from '../folderView';
+import { extensionFilter, searchFolder } from '../search';
+
+/** Searches a tree of listings by folder name, in which every file matches once. Others can't be listed. */
+async function search(tree, { extensions = '', size = 1, onOpen = (_view, _uri) => {} } = {}) {
+  const folderView = new FolderView();
+  folderView.set({ folder: { id: 'root/' }, query: { ...emptyQuery, pattern: 'a' }, extensions });
+  const opened = [];
+  const files = {
+    async list(folder) {
+      if (!tree[folder]) throw accessDenied(folder);
+      return tree[folder].map((name) => ({ uri: name, name, kind: name.endsWith('/') ? 'folder' : 'file' }));
+    },
+    async open(uri) {
+      opened.push(uri);
+      onOpen(folderView, uri);
+      return { size, hash: async () => 'hash', read: async () => '', close: async () => {} };
+    },
+  };
+  const editor = { tell() {}, call: async (name) => name === 'addBytes' || { count: 1, lines: [] } };
+  const rest = { tabs: { state: { documents: [] } }, recents: new Map(), platform: { newId: () => 'key' } };
+  await searchFolder({ folderView, files, editor, ...rest });
+  return { ...folderView.state, opened };
+}
+
+const names = (count) => Array.from({ length: count }, (_, index) => `${index}.js`);
+const reasons = ({ report }) => report.skipped.map(({ file, reason }) => `${pathOf(file)} ${reason}`);
+
+it('stops at 5,000 files, and says so only if there are more', async () => {
+  const exact = await search({ 'root/': [...names(5000), 'a.md'] }, { extensions: 'js' });
+  expect(exact.report).toMatchObject({ phase: 'done', files: 5000, matches: 5000 });
+  const over = await search({ 'root/': [...names(5000), 'lib/'], 'lib/': ['last.js'] });
+  expect(over.report).toMatchObject({ phase: 'at-limit', files: 5000 });
+  expect(over.opened).not.toContain('last.js');
+});
+
+it('lists what it can’t search, and carries on', async () => {
+  const result = await search({ 'root/': ['locked/', 'a.js'] });
+  expect(result.report).toMatchObject({ phase: 'done', matches: 1 });
+  expect(reasons(result)).toEqual(['locked/ Tabbed no longer has permission to use locked/.']);
+  expect(reasons(await search({ 'root/': ['big.log'] }, { size: 21 * 1024 * 1024 }))).toEqual([
+    'big.log It is over 20 MB. Open it to search it.',
+  ]);
+});
+
+it('reads no further once cancelled, and keeps what it found', async () => {
+  const onOpen = (view, uri) => uri === '50.js' && view.cancel();
+  const { report, opened } = await search({ 'root/': names(100) }, { onOpen });
+  expect(report.phase).toBe('cancelled');
+  expect(report.hits.length).toBeGreaterThan(0);
+  expect(opened.at(-1)).toBe('50.js');
+});
+
+it('takes a root that can’t be listed for an expired grant', async () => {
+  expect(await search({})).toMatchObject({ expired: true, report: null });
+});
+
+it('reads extensions however they are written', () => {
+  const all = ['a.js', 'b.D.TS', 'c.ts', 'd.md', 'js', 'e.json'];
+  expect(all.filter(extensionFilter('*.JS, d.ts;.md'))).toEqual(['a.js', 'b.D.TS', 'd.md']);
+  expect(all.filter(extensionFilter(' *.* '))).toEqual(all);
+});
