@@ -3,11 +3,19 @@ import { brackets } from './brackets';
 import { visibleColors } from './colors';
 import { folding } from './folding';
 import type { Grammar } from './lexicon';
+import { scanAhead } from './scanAhead';
 import { syntaxAtSelection } from './syntax';
 
 export { foldAll, toggleFold } from './folding';
 
 /** A grammar's colours, folds, bracket matching and syntax tree, at any position of a document of any size. */
 export function windowed(grammar: Grammar): Extension {
-  return [syntaxAtSelection(grammar), visibleColors(grammar), folding, brackets, grammar.support ?? []];
+  return [
+    syntaxAtSelection(grammar),
+    visibleColors(grammar),
+    folding,
+    brackets,
+    scanAhead,
+    grammar.support ?? [],
+  ];
 }

@@ -85,7 +85,12 @@ export class Outline {
     this.scan({ pos: from, region: first }, onClose);
   }
 
-  private extend(): void {
+  get complete(): boolean {
+    return this.points.length > 1 && this.points.at(-1)!.pos >= this.doc.length;
+  }
+
+  /** Finds at least one more chunk. */
+  extend(): void {
     const { points, candidates } = this;
     const point = this.scan(points.at(-1)!);
     points.push(point);

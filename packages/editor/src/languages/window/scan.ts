@@ -1,4 +1,4 @@
-import { NON_ASCII, type Mode, type Region, type Scanner } from './lexicon';
+import { NON_ASCII, type Mode, type Region, type Rule, type Scanner } from './lexicon';
 
 /** Where a chunk starts, and the regions that are open there. */
 export interface Checkpoint {
@@ -70,7 +70,8 @@ export class Scan implements Scanner {
         if (table[code] !== undefined || code === NEWLINE) break;
       }
       if (pos === stop) continue;
-      pos = Math.min(this.applyRules(pos, code), this.limit);
+      const rules = table[code];
+      pos = Math.min(rules ? this.applyRules(rules, pos) : pos + 1, this.limit);
       if (pos - first >= CUT.betweenStatements && this.mayCut(pos, pos - first)) break;
     }
     return { pos: offset + pos, region: this.region };
@@ -88,7 +89,8 @@ export class Scan implements Scanner {
   open(mode: Mode, closer = '', label: string | number = ''): void {
     const { region: parent, statement: head, skips, offset } = this;
     if (parent.depth >= MAX_DEPTH) return;
-    const [opener, body] = [offset + this.start, offset + this.end];
+    const opener = offset + this.start;
+    const body = offset + this.end;
     this.region = { parent, depth: parent.depth + 1, mode, closer, label, head, opener, body, skips };
     this.statement = body;
     this.skips = NO_SKIPS;
@@ -120,10 +122,8 @@ export class Scan implements Scanner {
   }
 
   /** Returns where to go on. It stays at `pos` only if a region was closed, so the scan always ends. */
-  private applyRules(pos: number, code: number): number {
+  private applyRules(rules: readonly Rule[], pos: number): number {
     const { text, region } = this;
-    const rules = region.mode.rulesByCode[code];
-    if (!rules) return pos + 1;
     for (const { token, action } of rules) {
       if (typeof token === 'string') {
         if (token.length > 1 && !text.startsWith(token, pos)) continue;

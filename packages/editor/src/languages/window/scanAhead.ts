@@ -1,0 +1,27 @@
+import { ViewPlugin } from '@codemirror/view';
+import { outlineField } from './syntax';
+
+const SLICE_MS = 16;
+/** Typing often opens a string or bracket that the next keys close, so a scan waits for it to stop. */
+const AFTER_EDIT_MS = 400;
+
+/** Scans the rest of a shown document in short slices, so that a far jump finds its chunks ready. */
+export const scanAhead = ViewPlugin.define((view) => {
+  let timer = setTimeout(work);
+
+  function work() {
+    const outline = view.state.field(outlineField);
+    const deadline = performance.now() + SLICE_MS;
+    while (!outline.complete && performance.now() < deadline) outline.extend();
+    if (!outline.complete) timer = setTimeout(work);
+  }
+
+  return {
+    update({ startState, state }) {
+      if (startState.field(outlineField, false) === state.field(outlineField)) return;
+      clearTimeout(timer);
+      timer = setTimeout(work, AFTER_EDIT_MS);
+    },
+    destroy: () => clearTimeout(timer),
+  };
+});
