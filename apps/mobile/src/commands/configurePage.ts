@@ -1,5 +1,6 @@
 import type { PageOptions } from '@tabbed/core';
 import { schemeOf, type Workspace } from '../documents/workspace';
+import { followFormatting } from './followFormatting';
 import { keymap } from './keys';
 import { runCommand } from './run';
 
@@ -25,5 +26,6 @@ export function configurePage(workspace: Workspace): void {
     sent = '';
     configure();
   });
+  followFormatting(workspace);
   editor.on('command', ({ command }) => void runCommand(workspace, command));
 }

@@ -13,6 +13,7 @@ const needsComments = unlessLanguage(
   ({ lineComment, blockComment }) => lineComment ?? blockComment,
   'no comments',
 );
+const needsGrammar = unlessLanguage(({ grammar }) => grammar, 'no suggestions');
 const needsFolding = unlessLanguage(({ grammar }) => grammar, 'no folding');
 
 /** False if nothing is selected. */
@@ -69,6 +70,22 @@ export const editCommands: Command[] = [
     keys: ['Mod+/'],
     edits: true,
     unavailable: needsComments,
+  }),
+  actionCommand({
+    id: 'format',
+    title: 'Format',
+    icon: 'color-wand-outline',
+    keys: ['Shift+Alt+F'],
+    edits: true,
+    unavailable: unlessLanguage(({ formatter }) => formatter, 'no formatter'),
+  }),
+  actionCommand({
+    id: 'suggest',
+    title: 'Show suggestions',
+    icon: 'bulb-outline',
+    edits: true,
+    unavailable: (context) =>
+      needsGrammar(context) ?? (context.workspace.settings.state.completion ? null : 'completion is off'),
   }),
   actionCommand({
     id: 'toggleFold',

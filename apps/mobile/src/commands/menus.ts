@@ -1,2 +1,2 @@
 /** What the phone's selection menu and the desktop's context menu offer. */
-export const editorMenu = ['cut', 'copy', 'paste', 'selectAll', 'toggleComment', 'lineTools'];
+export const editorMenu = ['cut', 'copy', 'paste', 'selectAll', 'toggleComment', 'format', 'lineTools'];

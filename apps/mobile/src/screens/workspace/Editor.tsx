@@ -6,6 +6,7 @@ import { commandById } from '../../commands/table';
 import { EditorFrame } from '../../editor/EditorFrame';
 import { useColors } from '../../hooks/useTheme';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { SuggestionPopup } from './SuggestionPopup';
 
 const menuItems = editorMenu.map((key) => ({ key, label: commandById(key).title }));
 
@@ -32,6 +33,7 @@ export function Editor() {
         onMenuItem={(id) => void runCommand(workspace, id)}
         onFailure={notices.fail}
       />
+      <SuggestionPopup frame={frame} />
     </View>
   );
 }

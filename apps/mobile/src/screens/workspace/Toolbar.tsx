@@ -18,6 +18,7 @@ const commandKeys = [
   'copy',
   'paste',
   'toggleComment',
+  'format',
   'lineTools',
 ];
 const symbols = [...'{}()[]<>=;:"\'/\\|&#$_-*'];

@@ -1,0 +1,82 @@
+import { Portal } from '@rn-primitives/portal';
+import { SUGGESTION_ROW_HEIGHT, type SuggestionList } from '@tabbed/core';
+import { useEffect, useState, type RefObject } from 'react';
+import { View } from 'react-native';
+import { KeepsFocus } from '../../components/KeepsFocus';
+import { Label } from '../../components/Label';
+import { Touchable } from '../../components/Touchable';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { corner, space } from '../../theme';
+
+interface SuggestionPopupProps {
+  /** The view that the editor page fills. */
+  frame: RefObject<View | null>;
+}
+
+/** Draws the list that the page offers. The page keeps the focus, and handles the keys. */
+export function SuggestionPopup({ frame }: SuggestionPopupProps) {
+  const styles = useStyles();
+  const { editor } = useWorkspace();
+  const [list, setList] = useState<SuggestionList | null>(null);
+
+  useEffect(() => {
+    let latest: SuggestionList | null = null;
+    const show = (offered: SuggestionList | null) => {
+      latest = offered;
+      if (!offered) return setList(null);
+      frame.current?.measureInWindow((left, top) => {
+        if (latest === offered) setList({ ...offered, left: left + offered.left, top: top + offered.top });
+      });
+    };
+    const stops = [editor.on('suggestions', show), editor.on('lost', show)];
+    return () => stops.forEach((stop) => stop());
+  }, [editor, frame]);
+
+  if (!list) return null;
+  const { items, selected, ...place } = list;
+  return (
+    <Portal name="suggestions">
+      <View role="menu" aria-label="Suggestions" style={[styles.list, place]}>
+        <KeepsFocus>
+          {items.map(({ kind, label }, index) => (
+            <Touchable
+              key={label}
+              role="menuitem"
+              aria-label={`${label}, ${kind}${index === selected ? ', selected' : ''}`}
+              style={[styles.row, index === selected && styles.selected]}
+              onPress={() => editor.tell('acceptSuggestion', { label })}
+            >
+              <Label numberOfLines={1} tone={index === selected ? 'onAccent' : 'text'} style={styles.label}>
+                {label}
+              </Label>
+              <Label kind="note" tone={index === selected ? 'onAccent' : 'muted'}>
+                {kind}
+              </Label>
+            </Touchable>
+          ))}
+        </KeepsFocus>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: corner.md,
+    borderColor: colors.strongLine,
+    backgroundColor: colors.row,
+  },
+  row: {
+    height: SUGGESTION_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  selected: { backgroundColor: colors.accent },
+  label: { flex: 1 },
+}));
