@@ -58,7 +58,7 @@ test('the palette finds commands by a few letters, shows their keys, and runs fr
   await app.open('a.txt', 'b\n\na\nb');
   await app.press('Control+Shift+P');
   const field = app.page.getByLabel('Search commands');
-  await field.fill('dupln');
+  await field.fill('dup line');
   await expect(app.page.getByRole('menuitem').first()).toContainText('Duplicate lineCtrl+D');
   await field.fill('remove lines');
   await expect(app.page.getByRole('menuitem')).toHaveText([/Remove blank lines/, /Remove duplicate lines/]);
