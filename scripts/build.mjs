@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { build } from 'esbuild';
 import { manifestFiles } from './desktop/manifest.mjs';
 import { writeServiceWorker } from './desktop/offline.mjs';
+import { prepareScripts } from './desktop/scripts.mjs';
 import { root, run } from './setup.mjs';
 
 const dist = join(root, 'dist');
@@ -24,4 +25,5 @@ for (const [path, text] of Object.entries(manifestFiles(await readLanguages())))
   await mkdir(dirname(join(dist, path)), { recursive: true });
   await writeFile(join(dist, path), text);
 }
+await prepareScripts(dist);
 await writeServiceWorker(dist);
