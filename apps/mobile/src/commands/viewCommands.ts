@@ -45,4 +45,5 @@ export const viewCommands: Command[] = [
   goTo('showUnlock', 'Trial and unlock', 'lock-open-outline', '/unlock'),
   { ...goTo('showSettings', 'Settings', 'settings-outline', '/settings'), keys: ['Mod+,'] },
   goTo('showShortcuts', 'Shortcuts', 'keypad-outline', '/shortcuts'),
+  goTo('showLanguages', 'Languages', 'code-slash-outline', '/languages'),
 ];

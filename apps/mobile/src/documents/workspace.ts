@@ -20,7 +20,7 @@ import { Records } from '../state/records';
 import { shortcutSchema } from '../state/shortcut';
 import { Store } from '../state/store';
 import { fileBookmarksSchema } from './bookmarks';
-import { Catalogue } from './catalogue';
+import { Catalogue, importedLanguageSchema, overrideSchema } from './catalogue';
 import { Drafts } from './drafts';
 import { folderGrantSchema, FolderView } from './folders/folderView';
 import { recentFileSchema } from './recents';
@@ -60,7 +60,10 @@ export function createWorkspace(platform: Platform) {
     access: new Access(entitlement, dialogs, () => platform.navigate('/unlock')),
     purchases: new Purchases(platform.billing, entitlement),
     shortcuts: records.list('shortcut', shortcutSchema),
-    catalogue: new Catalogue(),
+    catalogue: new Catalogue(
+      records.list('language', importedLanguageSchema),
+      records.list('override', overrideSchema),
+    ),
     tabs: new Tabs(layout),
     recents: records.list('recent', recentFileSchema),
     find: new Find(editor),

@@ -1,0 +1,77 @@
+import { builtInLanguages, MAX_DEFINITION_BYTES, type ImportedDefinition, type Language } from '@tabbed/core';
+import { useState } from 'react';
+import { Group } from '../../components/Group';
+import { Label } from '../../components/Label';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { deleteLanguage, importLanguages } from '../../documents/languages';
+import { useStore, useWorkspace } from '../../hooks/useWorkspace';
+import { pickToImport } from '../../platform/pickToImport';
+import { Entry } from './Entry';
+import { Overrides } from './Overrides';
+
+const filesOf = ({ extensions, fileNames }: Language) =>
+  [...extensions.map((extension) => `.${extension}`), ...fileNames].join(' ');
+
+export function LanguagesScreen() {
+  const workspace = useWorkspace();
+  const { catalogue, dialogs, notices } = workspace;
+  const { items: imported } = useStore(catalogue.imported);
+  const [lastImport, setLastImport] = useState<ImportedDefinition[]>([]);
+
+  const importXml = async () => {
+    const file = await pickToImport();
+    if (!file) return;
+    notices.dismiss();
+    setLastImport([]);
+    if (file.size > MAX_DEFINITION_BYTES)
+      throw new Error(`A language definition can be ${MAX_DEFINITION_BYTES / 2 ** 20} MB at most.`);
+    setLastImport(await importLanguages(workspace, await file.read()));
+  };
+
+  const remove = async ({ id, name }: Language) => {
+    const agreed = await dialogs.choose({
+      label: name,
+      title: 'Delete this language?',
+      message: 'Its overrides go with it. Your files aren’t changed.',
+      options: [{ value: true, title: 'Delete', icon: 'trash-outline', destructive: true }],
+    });
+    if (!agreed) return;
+    deleteLanguage(workspace, id);
+    setLastImport([]);
+  };
+
+  return (
+    <Screen title="Languages">
+      <Row
+        title="Import XML"
+        note="A Notepad++ User Defined Language file"
+        icon="download-outline"
+        onPress={() => void importXml().catch(notices.fail)}
+      />
+      {lastImport.map(({ language, leftOut }) => (
+        <Label key={language.id} role="status">
+          {`Imported ${language.name}.${leftOut.length > 0 ? ` Left out: ${leftOut.join('; ')}.` : ''}`}
+        </Label>
+      ))}
+      {imported.length > 0 && (
+        <Group title="Imported">
+          {imported.map((language) => (
+            <Entry
+              key={language.id}
+              title={language.name}
+              note={filesOf(language)}
+              removal={{ title: `Delete ${language.name}`, onPress: () => void remove(language) }}
+            />
+          ))}
+        </Group>
+      )}
+      <Overrides />
+      <Group title="Built in">
+        {builtInLanguages.map((language) => (
+          <Entry key={language.id} title={language.name} note={filesOf(language)} />
+        ))}
+      </Group>
+    </Screen>
+  );
+}
