@@ -53,7 +53,8 @@ export function eightBitCandidates(sample: Uint8Array, firstLine: number): Candi
     return at < 0 ? [] : { line: firstLine + i, text: text.slice(from, from + PREVIEW_WIDTH) };
   });
   const weighed = lines.slice(0, SAMPLE_LINES).map(({ text }) => text);
-  const matches = analyse(toBytes(weighed.join('\n')));
+  // Without the last line break, chardet takes a final accented letter for the start of a UTF-8 sequence.
+  const matches = analyse(toBytes(`${weighed.join('\n')}\n`));
   const confidence = (names: string[]) => matches.find(({ name }) => names.includes(name))?.confidence ?? 0;
   const [first, ...rest] = [...eightBit].sort((a, b) => confidence(b[1]) - confidence(a[1])).map(([r]) => r);
   // Latin-1 differs from Windows-1252 only in control characters, so it is never the likeliest.
