@@ -1,0 +1,215 @@
+/** @jest-environment jsdom */
+import fc from 'fast-check';
+import { Rig, settle } from './support/rig';
+import { enterForeground } from '../life';
+import { retry } from '../open';
+
+let rig;
+beforeEach(async () => (rig = await new Rig().launch()));
+afterEach(() => rig.kill());
+
+const file = (name?) => String(rig.bytes(name));
+const offered = () => rig.dialog.options.map(({ value }) => value);
+
+async function openAndType() {
+  await rig.open('old\n');
+  await rig.append('new');
+}
+
+/** Runs `work` with a fault at its nth storage call. False once there is no such call. */
+async function withFault(n, fault, work) {
+  let steps = 0;
+  rig.device.onStep = async () => {
+    if (fault === 'kill' && steps === n) rig.kill();
+    const failing = fault === 'one failure' ? steps === n : fault === 'a full disk' && steps >= n;
+    steps++;
+    if (failing) throw new Error('The disk is full.');
+  };
+  void work();
+  await settle();
+  rig.device.onStep = async () => {};
+  return steps > n;
+}
+
+describe.each(['kill', 'one failure', 'a full disk'])('with %s at each storage call in turn', (fault) => {
+  const words = fc.string({ unit: fc.constantFrom(...'ab\né😀'), minLength: 3 });
+  const everyStep = (run) =>
+    fc.assert(
+      fc.asyncProperty(words, words, async (old, typed) => {
+        for (let n = 0, more = true; more; n++) {
+          rig.kill();
+          rig = await new Rig().launch();
+          await rig.open(old);
+          await rig.append(typed);
+          more = await run(n, old, old + typed);
+        }
+      }),
+      { numRuns: 1, endOnFailure: true },
+    );
+
+  test('a save loses neither the old bytes nor the new text', () =>
+    everyStep(async (n, old, whole) => {
+      await rig.workspace.drafts.flush();
+      const more = await withFault(n, fault, () => rig.command('save'));
+      await rig.launch();
+      expect(rig.text).toBe(whole);
+      expect(rig.document.dirty).toBe(file() !== whole);
+      if (file() !== old && file() !== whole) {
+        const { writer } = rig.workspace;
+        const [save] = writer.state.interrupted;
+        await writer.resolve(save, n % 2 ? 'old' : 'new');
+        expect(file()).toBe(n % 2 ? old : whole);
+      }
+      return more;
+    }));
+
+  test('an autosave leaves a whole text, and makes up for a failure', () =>
+    everyStep(async (n, old, whole) => {
+      const more = await withFault(n, fault, () => rig.workspace.drafts.flush());
+      if (fault === 'kill') await rig.launch();
+      else await rig.restart();
+      expect(fault === 'kill' && more ? [undefined, old, whole] : [whole]).toContain(rig.text);
+      expect(file()).toBe(old);
+      return more;
+    }));
+});
+
+test('an edit can be undone after a save and a kill', async () => {
+  await openAndType();
+  await rig.command('save');
+  await rig.launch();
+  await rig.command('undo');
+  expect([rig.text, rig.document.dirty]).toEqual(['old\n', true]);
+});
+
+test('typing during a slow save stays unsaved, and saves take turns', async () => {
+  await openAndType();
+  const waiting = [];
+  rig.device.onStep = async (name) => name === 'finish a.txt' && new Promise((go) => waiting.push(go));
+  await rig.command('save');
+  await rig.append('er');
+  await rig.command('save');
+  expect(waiting).toHaveLength(1);
+  waiting[0]();
+  await settle();
+  expect([rig.text, rig.document.dirty]).toEqual(['old\nnewer', true]);
+  waiting[1]();
+  await settle();
+  expect([file(), rig.document.dirty]).toEqual(['old\nnewer', false]);
+});
+
+test('tabs restored without access show their drafts, and write nothing else', async () => {
+  await rig.open('clean', null, 'b.txt');
+  await openAndType();
+  rig.device.denied = new Set(['a.txt', 'b.txt']);
+  await rig.restart();
+  expect([rig.text, rig.document.state.problem.kind]).toEqual(['old\nnew', 'denied']);
+  await rig.command('previousTab');
+  rig.device.denied.clear();
+  await rig.command('save');
+  await retry(rig.workspace, rig.document);
+  expect([rig.text, file('b.txt'), file()]).toEqual(['clean', 'clean', 'old\n']);
+});
+
+test('an outside change reloads a clean tab, and a dirty one asks before saving', async () => {
+  await rig.open('one');
+  rig.put('two');
+  await enterForeground(rig.workspace);
+  await rig.append('!');
+  rig.put('six');
+  await rig.command('save');
+  expect([offered(), file()]).toEqual([['overwrite', 'save as', 'reload'], 'six']);
+  await rig.answer('overwrite');
+  expect(file()).toBe('two!');
+});
+
+test('a file rewritten with the same bytes asks nothing, and keeps its one tab', async () => {
+  await openAndType();
+  await rig.open('old\n');
+  await rig.command('save');
+  expect([file(), rig.workspace.tabs.state.documents.length]).toEqual(['old\nnew', 1]);
+});
+
+test('the text of a deleted file stays, with Save as on offer', async () => {
+  await rig.open('old\n');
+  rig.device.disk.delete('a.txt');
+  await enterForeground(rig.workspace);
+  await rig.restart();
+  await rig.command('save');
+  rig.device.picks.push('b.txt');
+  await rig.answer('save as');
+  await rig.answer(rig.dialog.current);
+  expect(file('b.txt')).toBe('old\n');
+});
+
+test('cancelling Save as after picking the same file leaves it whole', async () => {
+  await openAndType();
+  rig.device.picks.push('a.txt');
+  await rig.command('saveAs');
+  await rig.answer(null);
+  expect(file()).toBe('old\n');
+});
+
+test.each([
+  ['save', 'old\nnew', 0],
+  ['discard', 'old\n', 0],
+  [null, 'old\n', 1],
+])('closing a dirty tab and answering %s', async (answer, saved, tabs) => {
+  await openAndType();
+  await rig.command('close');
+  await rig.answer(answer);
+  await rig.restart();
+  expect([file(), rig.workspace.tabs.state.documents.length]).toEqual([saved, tabs]);
+});
+
+test('garbage preferences cost no draft', async () => {
+  await openAndType();
+  rig.device.preferences.set('settings', '{{').set('layout', '{"version":1,"value":{"activePane":7}}');
+  expect((await rig.restart()).text).toBe('old\nnew');
+});
+
+test('with session restore off, no tab comes back but the draft is offered', async () => {
+  await openAndType();
+  rig.workspace.settings.set({ restoreSession: false });
+  const { tabs } = (await rig.restart()).workspace;
+  expect(tabs.state.documents).toEqual([]);
+  tabs.show(tabs.state.shelved[0]);
+  await settle();
+  expect(rig.text).toBe('old\nnew');
+});
+
+test('when the database refuses writes, there is a warning and saving goes on', async () => {
+  rig.device.onStep = async (name) => name === 'sql' && Promise.reject(new Error('No room.'));
+  await openAndType();
+  await rig.command('save');
+  expect(rig.notices).toContain('Drafts can’t be stored');
+  expect(file()).toBe('old\nnew');
+});
+
+test('a dead page comes back with its text, and after a second death waits to be asked', async () => {
+  await openAndType();
+  await rig.newPage();
+  expect(rig.text).toBe('old\nnew');
+  await rig.newPage();
+  expect(rig.document.state.problem.kind).toBe('crashed');
+  await retry(rig.workspace, rig.document);
+  expect(rig.text).toBe('old\nnew');
+});
+
+test('random edits, undos, saves and kills lose nothing', async () => {
+  await rig.open('start\n');
+  let saved = 'start\n';
+  const kinds = fc.constantFrom('edit', 'edit', 'edit', 'undo', 'redo', 'save', 'page', 'app');
+  for (const [kind, place, insert] of fc.sample(fc.tuple(kinds, fc.nat(), fc.string()), 250)) {
+    const before = rig.text;
+    const from = place % (before.length + 1);
+    if (kind === 'edit') await rig.edit({ from, to: Math.min(before.length, from + 2), insert });
+    else if (kind === 'app') await rig.restart();
+    else if (kind === 'page') await rig.newPage().then(() => (rig.document.crashes = 0));
+    else await rig.command(kind);
+    if (kind === 'save') saved = before;
+    if (['save', 'page', 'app'].includes(kind)) expect(rig.text).toBe(before);
+    expect(file()).toBe(saved);
+    if (rig.text !== saved) expect(rig.document.dirty).toBe(true);
+  }
+});

@@ -1,0 +1,6 @@
+// What the page needs and jsdom lacks. Import it before the page.
+import { TextDecoder, TextEncoder } from 'node:util';
+
+Object.assign(globalThis, { TextDecoder, TextEncoder });
+Range.prototype.getClientRects = () => [];
+Range.prototype.getBoundingClientRect = () => document.body.getBoundingClientRect();
