@@ -23,6 +23,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The app has no shutdown, so a test that launches it leaves its timers running.
+  forceExit: true,
   projects: [
     {
       displayName: 'logic',

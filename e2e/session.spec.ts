@@ -16,3 +16,20 @@ test('check 12: tabs, the draft and the dirty mark come back after a kill', asyn
   await expect.poll(() => app.text()).toBe('untouched\n');
   expect(String(await app.read('notes.txt'))).toBe('first\n');
 });
+
+test('markup in a name or a text stays text', async ({ app }) => {
+  const name = '<img src=x onerror=alert(1)>.txt';
+  await app.open(name, `</script>${name}`);
+  await expect(app.tab(name)).toContainText(name);
+  await expect(app.editor()).toHaveText(`</script>${name}`);
+  await expect(app.page.locator('img[src=x]')).toHaveCount(0);
+});
+
+test('a file over 20 MB opens read-only, with a warning', async ({ app }) => {
+  await app.write('big.log', `${'x'.repeat(1023)}\n`.repeat(1024), 21);
+  await app.open('big.log');
+  await expect(app.alert).toContainText('read-only');
+  await app.type('y');
+  await expect(app.tab('big.log')).toBeVisible();
+  await expect(app.pill('position')).toHaveText('1:1');
+});

@@ -29,7 +29,7 @@ it('starts the trial, then opens, edits and saves a Windows-1250 file', async ()
   webView.typeInFirstLine(' žluť');
   await screen.findByRole('tab', { name: 'czech.txt, unsaved' });
   await press('button', 'Save');
-  await waitFor(() => expect(screen.queryByRole('tab', { name: 'czech.txt, unsaved' })).toBeNull());
+  await screen.findByRole('tab', { name: /^czech\.txt$/ });
 
   expect(phone.disk.get('notes/czech.txt')!.toString('hex')).toBe('50f8ed6c699a209e6c759d0d0a810d0a');
   await waitFor(() => expect(phone.disk.childNames('app/documents/private')).toEqual([]));
