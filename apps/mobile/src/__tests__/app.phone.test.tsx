@@ -29,7 +29,8 @@ it('starts the trial, then opens, edits and saves a Windows-1250 file', async ()
   webView.typeInFirstLine(' žluť');
   await screen.findByRole('tab', { name: 'czech.txt, unsaved' });
   await press('button', 'Save');
-  await screen.findByRole('tab', { name: /^czech\.txt$/ });
+  // Counted, because printing an element on each failed poll would starve the save.
+  await waitFor(() => expect(screen.queryAllByRole('tab', { name: 'czech.txt, unsaved' }).length).toBe(0));
 
   expect(phone.disk.get('notes/czech.txt')!.toString('hex')).toBe('50f8ed6c699a209e6c759d0d0a810d0a');
   await waitFor(() => expect(phone.disk.childNames('app/documents/private')).toEqual([]));
