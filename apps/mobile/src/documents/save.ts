@@ -47,10 +47,14 @@ async function saveElsewhere(workspace: Workspace, document: OpenDocument): Prom
   const { file, name } = document.state;
   const pick = () => files.pickSaveTarget(name);
   const target = await (file ? writer.shield(file, pick) : pick());
-  const format = target && (await askFormat(workspace, document, target.name));
-  if (!target || !format) return false;
+  if (!target) return false;
+  const format = await askFormat(workspace, document, target.name);
   const displaced = tabs.withFile(target.uri);
-  if (!(await write(workspace, document, target, format, 'picked file'))) return false;
+  if (!format || !(await write(workspace, document, target, format, 'picked file'))) {
+    const text = `Nothing was saved. The system’s picker has left ${target.name} empty.`;
+    if (target.uri !== file?.uri) workspace.notices.show({ tone: 'caution', text });
+    return false;
+  }
   // One file has one tab. Unsaved text in the other tab stays, as a change to a file that has moved on.
   if (displaced && displaced !== document && !displaced.dirty) await discardDocument(workspace, displaced);
   return true;

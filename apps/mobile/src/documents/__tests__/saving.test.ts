@@ -150,6 +150,14 @@ test('cancelling Save as after picking the same file leaves it whole', async () 
   expect(file()).toBe('old\n');
 });
 
+test('cancelling Save as after picking another file says that it is empty', async () => {
+  await openAndType();
+  rig.device.picks.push('b.txt');
+  await rig.command('saveAs');
+  await rig.answer(null);
+  expect(rig.notices).toContain('left b.txt empty');
+});
+
 test.each([
   ['save', 'old\nnew', 0],
   ['discard', 'old\n', 0],

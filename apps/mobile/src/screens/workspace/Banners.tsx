@@ -92,6 +92,6 @@ function remedies(
     run: () => void reconnect().catch(workspace.notices.fail),
   };
   const saveAs = status === 'ready' && !readOnly ? [command('Save as', 'saveAs')] : [];
-  if (kind === 'changed') return [command('Reload', 'reload'), ...saveAs];
+  if (kind === 'changed') return [...saveAs, command('Reload', 'reload')];
   return kind === 'missing' ? [...saveAs, again] : [again, ...saveAs];
 }
